@@ -1,0 +1,3 @@
+module tierline.app/server
+
+go 1.26.8
