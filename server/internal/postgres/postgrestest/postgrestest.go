@@ -1,0 +1,97 @@
+// Package postgrestest gives each test its own database on the PostgreSQL
+// server of TEST_DATABASE_URL.
+package postgrestest
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+
+	"tierline.app/server/internal/catalog"
+	"tierline.app/server/internal/postgres"
+)
+
+const defaultServerURL = "postgres://postgres@127.0.0.1:5432/postgres"
+
+// Database is a migrated database that holds the default reference data.
+type Database struct {
+	*postgres.DB
+	URL string
+}
+
+// New creates a Database that is dropped when t ends.
+func New(t testing.TB) *Database {
+	t.Helper()
+	databaseURL := CreateEmptyDatabase(t)
+	db := Open(t, databaseURL)
+	if err := db.Migrate(t.Context(), catalog.DefaultReference()); err != nil {
+		t.Fatal(err)
+	}
+	return &Database{DB: db, URL: databaseURL}
+}
+
+// CreateEmptyDatabase returns the URL of an unmigrated database that is dropped when t ends.
+func CreateEmptyDatabase(t testing.TB) string {
+	t.Helper()
+	serverURL := cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultServerURL)
+	name := "tierline_test_" + strings.ToLower(rand.Text())
+	databaseURL, err := postgres.ReplaceDatabaseName(serverURL, name)
+	if err != nil {
+		t.Fatal(err)
+	}
+	server := Open(t, serverURL)
+	if err := server.CreateDatabase(t.Context(), name); err != nil {
+		t.Fatal(err)
+	}
+	t.Cleanup(func() {
+		if err := server.DropDatabase(context.Background(), name); err != nil {
+			t.Error(err)
+		}
+	})
+	return databaseURL
+}
+
+// Open returns a pool for databaseURL that is closed when t ends.
+func Open(t testing.TB, databaseURL string) *postgres.DB {
+	t.Helper()
+	db, err := postgres.Open(t.Context(), databaseURL)
+	if err != nil {
+		t.Fatal(err)
+	}
+	t.Cleanup(db.Close)
+	return db
+}
+
+// Connect returns a separate connection that is closed when t ends.
+func (d *Database) Connect(t testing.TB) *pgx.Conn {
+	t.Helper()
+	connection, err := pgx.Connect(t.Context(), d.URL)
+	if err != nil {
+		t.Fatal(err)
+	}
+	t.Cleanup(func() { _ = connection.Close(context.Background()) })
+	return connection
+}
+
+// Exec runs sql as an operator would in psql.
+func (d *Database) Exec(t testing.TB, sql string, arguments ...any) {
+	t.Helper()
+	if _, err := d.Connect(t).Exec(t.Context(), sql, arguments...); err != nil {
+		t.Fatal(err)
+	}
+}
+
+// QueryValue returns the only value of sql's first row.
+func QueryValue[T any](t testing.TB, database *Database, sql string, arguments ...any) T {
+	t.Helper()
+	var value T
+	if err := database.Connect(t).QueryRow(t.Context(), sql, arguments...).Scan(&value); err != nil {
+		t.Fatal(err)
+	}
+	return value
+}

@@ -1,0 +1,3 @@
+BEGIN;
+DROP TABLE seeded_defaults, program, region_rules, ports, ships;
+COMMIT;

@@ -1,0 +1,3 @@
+BEGIN;
+DROP TABLE screen_views;
+COMMIT;
