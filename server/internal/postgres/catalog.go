@@ -77,3 +77,13 @@ func loadOffers(ctx context.Context, tx pgx.Tx, previous *Catalog) ([]Offer, err
 	}
 	return offers, loadRows(ctx, tx, changedOffers)
 }
+
+// ListCodes returns the codes of the stored charts and offer lists.
+func (db *DB) ListCodes(ctx context.Context) ([]string, error) {
+	var codes []string
+	err := db.pool.QueryRow(ctx, `SELECT ARRAY(SELECT code FROM charts UNION SELECT code FROM offers ORDER BY code)`).Scan(&codes)
+	if err != nil {
+		return nil, fmt.Errorf("list codes: %w", err)
+	}
+	return codes, nil
+}

@@ -1,0 +1,86 @@
+// Command dev runs the server for development, on its own database and with a
+// fictional catalog. It accepts the server's variables, and also:
+//
+//	DEMO_DATE=YYYY-MM-DD  dates the demo catalog from that day instead of today
+//	DEMO_CATALOG=false    skips the demo catalog
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"slices"
+	"syscall"
+
+	"tierline.app/server/dev/democatalog"
+	"tierline.app/server/internal/catalog"
+	"tierline.app/server/internal/config"
+	"tierline.app/server/internal/filestore"
+	"tierline.app/server/internal/httpapi"
+	"tierline.app/server/internal/httpserver"
+	"tierline.app/server/internal/snapshot"
+)
+
+var defaultEnviron = []string{
+	"DATABASE_URL=postgres://postgres@127.0.0.1:5432/tierline_dev",
+	"RATE_LIMIT_PER_MINUTE=0",
+}
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := run(ctx, slices.Concat(defaultEnviron, os.Environ()), slog.Default())
+	isInterrupted := ctx.Err() != nil
+	stop()
+	if err != nil && !isInterrupted {
+		fmt.Fprintln(os.Stderr, "Tierline's server cannot start:", err)
+		os.Exit(1)
+	}
+}
+
+func run(ctx context.Context, environ []string, logger *slog.Logger) error {
+	settings, err := config.Load(environ)
+	if err != nil {
+		return err
+	}
+	demo, err := loadDemoSettings(environ)
+	if err != nil {
+		return err
+	}
+	db, err := openOrCreateDatabase(ctx, settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer db.Close()
+	// The fictional program is seeded first so that it takes precedence. The
+	// defaults then add the ships that real offer files name.
+	if err := db.Migrate(ctx, democatalog.NewReference(), catalog.DefaultReference()); err != nil {
+		return err
+	}
+	files, err := filestore.NewDirectory(settings.StorageDirectory)
+	if err != nil {
+		return err
+	}
+	if demo.isEnabled {
+		if err := importDemoCatalog(ctx, db, files, demo.today, logger); err != nil {
+			return err
+		}
+	}
+
+	watcher, err := snapshot.StartWatcher(ctx, db, settings.PublicURL, logger)
+	if err != nil {
+		return err
+	}
+	defer watcher.Stop()
+	handler, err := httpapi.NewHandler(httpapi.Options{Config: settings, DB: db, Files: files, Catalog: watcher, Logger: logger})
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", settings.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("LISTEN_ADDRESS %q: %w", settings.ListenAddress, err)
+	}
+	return httpserver.Serve(ctx, listener, allowAnyOrigin(handler), logger)
+}
