@@ -1,0 +1,5 @@
+BEGIN;
+
+DROP TABLE sign_in_attempts, operator_sessions, operators;
+
+COMMIT;

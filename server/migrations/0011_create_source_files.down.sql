@@ -1,0 +1,5 @@
+BEGIN;
+
+DROP TABLE source_files;
+
+COMMIT;

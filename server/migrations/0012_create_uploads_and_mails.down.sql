@@ -1,0 +1,5 @@
+BEGIN;
+
+DROP TABLE operator_mails, uploads;
+
+COMMIT;
