@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/navigation/TabHeader';
+
+export function CruiseDetailScreen(): ReactNode {
+  return <Screen header={<TabHeader title="CruiseDetail" />} />;
+}
