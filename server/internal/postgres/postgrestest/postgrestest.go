@@ -16,7 +16,10 @@ import (
 	"tierline.app/server/internal/postgres"
 )
 
-const defaultServerURL = "postgres://postgres@127.0.0.1:5432/postgres"
+// GetServerURL returns the URL of an existing database on the test server.
+func GetServerURL() string {
+	return cmp.Or(os.Getenv("TEST_DATABASE_URL"), "postgres://postgres@127.0.0.1:5432/postgres")
+}
 
 // Database is a migrated database that holds the default reference data.
 type Database struct {
@@ -38,7 +41,7 @@ func New(t testing.TB) *Database {
 // CreateEmptyDatabase returns the URL of an unmigrated database that is dropped when t ends.
 func CreateEmptyDatabase(t testing.TB) string {
 	t.Helper()
-	serverURL := cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultServerURL)
+	serverURL := GetServerURL()
 	name := "tierline_test_" + strings.ToLower(rand.Text())
 	databaseURL, err := postgres.ReplaceDatabaseName(serverURL, name)
 	if err != nil {
