@@ -1,0 +1,3 @@
+package pdftext
+
+func validateStructure(data []byte) error { return nil }
