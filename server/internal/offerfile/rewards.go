@@ -37,14 +37,17 @@ var (
 	cabinSuffixPattern = regexp.MustCompile(`(?i) (?:stateroom|cabin|room)$`)
 
 	// The first of a guest count and a discount in the text decides the offer type.
-	offerTypePattern = regexp.MustCompile(`(?i)(?:\bfor |^)([1-9]|one|two|three|four)(?:$|[ ,+])|\b(?:off|discount|discounted|savings?)\b`)
+	offerTypePattern = regexp.MustCompile(`(?i)(?:\bfor |^)([1-9]|one|two|three|four)(?:$|[ +]|,\D)|\b(?:off|discount|discounted|savings?)\b`)
 
-	amountPattern         = regexp.MustCompile(`\d(?:[\d,.'’]*\d)?(?: \d{3}\b)*`)
-	bareAmountPattern     = regexp.MustCompile(`(?i)^(?:us)?\$? ?\d[\d,. '’]*(?:\$|usd)?$`)
+	amountPattern         = regexp.MustCompile(`(?i)\d(?:[\d,.'’]*\d)?(?: \d{3}\b)*(?:k\b| ?%)?`)
+	bareAmountPattern     = regexp.MustCompile(`(?i)^(?:usd? ?)?\$? ?\d[\d,. '’]*(?:\$|usd)?$`)
 	bonusSeparatorPattern = regexp.MustCompile(`(?i)[+;&|/]|, | and `)
+	wordPattern           = regexp.MustCompile(`\pL{3}`)
 	freePlayPattern       = regexp.MustCompile(`(?i)free[ -]?play|\bfp\b`)
 	onboardCreditPattern  = regexp.MustCompile(`(?i)\bobc\b|on[ -]?board credit`)
 )
+
+var errInvalidBonus = errors.New(`expected one dollar amount for each bonus, such as "$100 FreePlay"`)
 
 type cabin struct {
 	// cabinType is empty for a blank cell.
@@ -106,13 +109,15 @@ func parseBonus(text string, column field) (bonus, error) {
 			totalUSD = &parsed.onboardCreditUSD
 		case freePlayPattern.MatchString(part), isBare:
 			totalUSD = &parsed.freePlayUSD
+		case amountPattern.MatchString(part) && !wordPattern.MatchString(part):
+			return parsed, errInvalidBonus
 		default:
 			parsed.otherText = text
 			continue
 		}
 		amounts := amountPattern.FindAllString(part, 2)
 		if len(amounts) != 1 {
-			return parsed, errors.New(`expected one amount for each bonus, such as "$100 FreePlay"`)
+			return parsed, errInvalidBonus
 		}
 		amountUSD, err := parseWholeNumber(amounts[0], 0, maxBonusUSD)
 		if err != nil {

@@ -59,10 +59,4 @@ func (f *font) mapRange(first, last int, target token) {
 	})
 }
 
-func decodeCode(source token) int {
-	code := 0
-	for _, codeByte := range appendStringBytes(nil, source) {
-		code = code<<8 | int(codeByte)
-	}
-	return code
-}
+func decodeCode(source token) int { return decodeBigEndian(appendStringBytes(nil, source)) }

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"slices"
+	"sync"
 	"sync/atomic"
 
 	"github.com/ledongthuc/pdf"
@@ -40,13 +41,7 @@ func openFile(ctx context.Context, data []byte) (*pdf.Reader, error) {
 		return nil, fmt.Errorf("%w: it has no end-of-file marker", ErrTruncated)
 	}
 	data = data[:end+len(endMarker)]
-	var reader *pdf.Reader
-	err := validateStructure(data)
-	if err == nil {
-		if reader, err = pdf.NewReader(&guardedReader{ctx: ctx, data: data}, int64(len(data))); err != nil {
-			err = newDamagedError("%v", err)
-		}
-	}
+	reader, err := newGuardedReader(ctx, data)
 	// The library reports encryption that it does not implement as a malformed file.
 	if errors.Is(err, ErrDamaged) && bytes.Contains(data, []byte("/Encrypt")) {
 		return nil, ErrEncrypted
@@ -54,20 +49,46 @@ func openFile(ctx context.Context, data []byte) (*pdf.Reader, error) {
 	return reader, err
 }
 
-// guardedReader ends the library's loops over cyclic references, which read
+func newGuardedReader(ctx context.Context, data []byte) (*pdf.Reader, error) {
+	objectStreamOffsets, err := validateXref(data)
+	if err != nil {
+		return nil, err
+	}
+	source := &guardedFile{ctx: ctx, data: data, objectStreamChecks: map[int64]func() error{}}
+	for _, offset := range objectStreamOffsets {
+		source.objectStreamChecks[int64(offset)] = sync.OnceValue(func() error { return validateObjectStream(data[offset:]) })
+	}
+	reader, err := pdf.NewReader(source, int64(len(data)))
+	if err != nil {
+		return nil, newDamagedError("%v", err)
+	}
+	if len(objectStreamOffsets) > 0 && !reader.Trailer().Key("Encrypt").IsNull() {
+		// An encrypted object stream cannot be validated.
+		return nil, ErrEncrypted
+	}
+	return reader, nil
+}
+
+// guardedFile ends the library's loops over cyclic references, which read
 // the file on every iteration, and its work for a canceled context.
-type guardedReader struct {
+type guardedFile struct {
 	ctx       context.Context
 	data      []byte
 	readCount atomic.Int64
+	// objectStreamChecks run when the library first reads at their offset. Most
+	// object streams hold accessibility tags and are never read.
+	objectStreamChecks map[int64]func() error
 }
 
-func (r *guardedReader) ReadAt(buffer []byte, offset int64) (int, error) {
+func (r *guardedFile) ReadAt(buffer []byte, offset int64) (int, error) {
 	if err := r.ctx.Err(); err != nil {
 		return 0, err
 	}
 	if r.readCount.Add(1) > maxReadCount {
 		return 0, errors.New("too many object references")
+	}
+	if check := r.objectStreamChecks[offset]; check != nil && check() != nil {
+		return 0, check()
 	}
 	byteCount, err := bytes.NewReader(r.data).ReadAt(buffer, offset)
 	if offset == 0 {

@@ -1,3 +1,0 @@
-package pdftext
-
-func validateStructure(data []byte) error { return nil }
