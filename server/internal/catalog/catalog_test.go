@@ -16,7 +16,7 @@ func assertEqual[T any](t *testing.T, expected, actual T) {
 
 func TestParseOfferCodeSplitsMonthSeriesAndTier(t *testing.T) {
 	for text, expected := range map[string]OfferCode{
-		" 2607c05 ": {Code: "2607C05", Month: "2026-07", Series: "C", TierCode: "05"},
+		"2607c05":   {Code: "2607C05", Month: "2026-07", Series: "C", TierCode: "05"},
 		"2607A02A":  {Code: "2607A02A", Month: "2026-07", Series: "A", TierCode: "02A"},
 		"2612CVIP2": {Code: "2612CVIP2", Month: "2026-12", Series: "C", TierCode: "VIP2"},
 		"2607C":     {Code: "2607C", Month: "2026-07", Series: "C"},

@@ -5,12 +5,12 @@ import (
 	"fmt"
 	"regexp"
 	"strings"
+	"unicode"
 )
 
-var (
-	codePattern        = regexp.MustCompile(`^[A-Z0-9]{4,10}$`)
-	monthlyCodePattern = regexp.MustCompile(`^(\d\d)(0[1-9]|1[0-2])([A-Z])(\d\d[A-Z]?|VIP\d{0,2})?$`)
-)
+const minCodeLength, maxCodeLength = 4, 10
+
+var monthlyCodePattern = regexp.MustCompile(`^(\d\d)(0[1-9]|1[0-2])([A-Z])(\d\d[A-Z]?|VIP\d{0,2})?$`)
 
 // OfferCode is a parsed code of one of three kinds: a chart's (2607C), a
 // tier's (2607C02A) or a promotional offer's (26PAS603).
@@ -28,7 +28,7 @@ type OfferCode struct {
 // ParseOfferCode parses text, ignoring letter case and surrounding whitespace.
 func ParseOfferCode(text string) (OfferCode, error) {
 	code := strings.ToUpper(strings.TrimSpace(text))
-	if !codePattern.MatchString(code) {
+	if !IsWellFormedCode(code) {
 		return OfferCode{}, fmt.Errorf("offer code %q is not 4 to 10 letters and digits", text)
 	}
 	match := monthlyCodePattern.FindStringSubmatch(code)
@@ -36,6 +36,13 @@ func ParseOfferCode(text string) (OfferCode, error) {
 		return OfferCode{Code: code}, nil
 	}
 	return OfferCode{Code: code, Month: "20" + match[1] + "-" + match[2], Series: match[3], TierCode: match[4]}, nil
+}
+
+// IsWellFormedCode reports whether text is 4 to 10 ASCII letters and digits.
+func IsWellFormedCode(text string) bool {
+	return minCodeLength <= len(text) && len(text) <= maxCodeLength && !strings.ContainsFunc(text, func(character rune) bool {
+		return character > unicode.MaxASCII || !unicode.IsLetter(character) && !unicode.IsDigit(character)
+	})
 }
 
 // IsPromotional reports whether the code belongs to no chart.

@@ -99,8 +99,9 @@ func (c *content) buildCharts() (_ []catalog.Chart, err error) {
 			continue
 		}
 		pointsByCode[code.Code] = points
-		tiers := append(chartsByCode[code.ChartCode()].Tiers, catalog.Tier{Code: code.TierCode, OfferCode: code.Code, MinPoints: points})
-		chartsByCode[code.ChartCode()] = catalog.Chart{Code: code.ChartCode(), Month: code.Month, Series: code.Series, Tiers: tiers}
+		tier := catalog.Tier{Code: code.TierCode, OfferCode: code.Code, MinPoints: points}
+		tiers := chartsByCode[code.ChartCode()].Tiers
+		chartsByCode[code.ChartCode()] = catalog.Chart{Code: code.ChartCode(), Month: code.Month, Series: code.Series, Tiers: append(tiers, tier)}
 	}
 	charts := slices.SortedFunc(maps.Values(chartsByCode), func(a, b catalog.Chart) int { return cmp.Compare(a.Code, b.Code) })
 	for _, chart := range charts {

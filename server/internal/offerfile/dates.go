@@ -13,9 +13,9 @@ var errInvalidDate = errors.New("expected a date such as 2026-07-13 or July 13, 
 
 var (
 	timeOfDayPattern = regexp.MustCompile(`[t ,]+\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]m|z|[+-]\d\d:?\d\d)?$`)
-	weekdayPattern   = regexp.MustCompile(`^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+`)
-	ordinalPattern   = regexp.MustCompile(`(\d)(?:st|nd|rd|th)\b`)
-	datePartPattern  = regexp.MustCompile(`\d+|[a-z]+`)
+	// ignoredWordPattern matches a weekday, an ordinal's suffix and "of".
+	ignoredWordPattern = regexp.MustCompile(`^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|st|nd|rd|th|of)$`)
+	datePartPattern    = regexp.MustCompile(`\d+|[a-z]+`)
 )
 
 // sailDate holds the YYYY-MM-DD readings of a date's text under both orders of
@@ -61,8 +61,7 @@ func splitDate(text string) []string {
 	if len(text) == len("20060102") && isDigits(text) {
 		return []string{text[:4], text[4:6], text[6:]}
 	}
-	text = ordinalPattern.ReplaceAllString(weekdayPattern.ReplaceAllString(text, ""), "$1")
-	return slices.DeleteFunc(datePartPattern.FindAllString(text, -1), func(part string) bool { return part == "of" })
+	return slices.DeleteFunc(datePartPattern.FindAllString(text, -1), ignoredWordPattern.MatchString)
 }
 
 // formatDate returns "" unless the parts form a date in this century.

@@ -11,21 +11,10 @@ const (
 	maxPDFColumnCount  = 40
 )
 
-// pdfTable is a list's header with the horizontal extent of each column.
-type pdfTable struct {
-	header      *header
-	headerSpans []span
-	// columnSpans start as headerSpans and grow to cover the cells seen so far.
-	columnSpans []span
-}
-
 // findHeader looks for a header that includes lines[lineIndex], and returns it
 // with the range of lines that it covers. Headers wrap, so each range of
 // adjacent lines is tried: the most known columns win, then the most lines.
 func findHeader(lines []line, lineIndex int) (table *pdfTable, start, end int) {
-	if !slices.ContainsFunc(lines[lineIndex], isKnownHeader) {
-		return nil, 0, 0
-	}
 	bestCount := 0
 	for first := lineIndex; first >= 0 && lineIndex-first < maxHeaderBaselines; first-- {
 		for last := lineIndex; last < len(lines) && last-first < maxHeaderBaselines; last++ {
@@ -75,47 +64,4 @@ func buildTable(lines []line) *pdfTable {
 		texts[index], spans[index] = cell.text, cell.span
 	}
 	return &pdfTable{header: parseHeader(texts), headerSpans: spans, columnSpans: slices.Clone(spans)}
-}
-
-// isCompleteRow reports whether current has exactly one fragment for each column.
-func (t *pdfTable) isCompleteRow(current line) bool {
-	if len(current) != len(t.headerSpans) {
-		return false
-	}
-	for index, part := range current {
-		if index > 0 && part.getCenter() < t.headerSpans[index-1].right ||
-			index+1 < len(current) && part.getCenter() > t.headerSpans[index+1].left {
-			return false
-		}
-	}
-	return true
-}
-
-// learnColumnSpans widens the columns to their cells, which need not be aligned like their headers.
-func (t *pdfTable) learnColumnSpans(completeRow line) {
-	for index, part := range completeRow {
-		t.columnSpans[index] = t.columnSpans[index].extend(part.span)
-	}
-}
-
-// findColumn returns the column that overlaps part the most, or else the nearest one.
-func (t *pdfTable) findColumn(part fragment) int {
-	best := 0
-	for index, column := range t.columnSpans {
-		if column.measureOverlap(part.span) > t.columnSpans[best].measureOverlap(part.span) {
-			best = index
-		}
-	}
-	return best
-}
-
-// spansSeveralColumns identifies a title or footer.
-func (t *pdfTable) spansSeveralColumns(part fragment) bool {
-	overlapCount := 0
-	for _, column := range t.columnSpans {
-		if column.measureOverlap(part.span) > 0 {
-			overlapCount++
-		}
-	}
-	return overlapCount > 1
 }

@@ -6,8 +6,11 @@ import (
 	"tierline.app/server/internal/offerfile/pdftext"
 )
 
-// minRowCells is the number of cells that distinguishes a row from a title or footer.
-const minRowCells = 3
+const (
+	// minRowCells is the number of cells that distinguishes a row from a title or footer.
+	minRowCells              = 3
+	maxHeaderSearchesPerPage = 50
+)
 
 // pdfListReader reads a list's pages in order. A page with no header uses the previous one.
 type pdfListReader struct {
@@ -25,10 +28,11 @@ func (r *pdfListReader) readPage(page pdftext.Page, pageNumber int) error {
 		return location{page: pageNumber}.locate(newRejection(CauseScanned, "the page is a scan: it has an image but no text"))
 	}
 	lines := groupLines(page)
-	for index := 0; index < len(lines); index++ {
-		if looksLikeOfferCode(lines[index][0].text) {
+	for index, searchCount := 0, 0; index < len(lines) && searchCount < maxHeaderSearchesPerPage; index++ {
+		if isOfferCode(lines[index][0]) || !slices.ContainsFunc(lines[index], isKnownHeader) {
 			continue
 		}
+		searchCount++
 		table, start, end := findHeader(lines, index)
 		if table == nil {
 			continue
@@ -62,8 +66,10 @@ func (r *pdfListReader) readRows(lines []line) {
 	}
 }
 
+func isOfferCode(part fragment) bool { return looksLikeOfferCode(part.text) }
+
 func hasCodeAndDate(current line) bool {
 	return len(current) > minRowCells &&
-		slices.ContainsFunc(current, func(part fragment) bool { return looksLikeOfferCode(part.text) }) &&
+		slices.ContainsFunc(current, isOfferCode) &&
 		slices.ContainsFunc(current, func(part fragment) bool { return isDate(part.text) })
 }

@@ -3,6 +3,7 @@ package offerfile
 import (
 	"cmp"
 	"math"
+	"regexp"
 	"slices"
 )
 
@@ -16,6 +17,9 @@ type cellFragment struct {
 
 const unassignedRow = -1
 
+// captionPattern matches a page number or month heading, which can be as close to a row as wrapped text.
+var captionPattern = regexp.MustCompile(`(?i)^(?:page \d+(?: of \d+)?|[a-z]+ 20\d\d)$`)
+
 // assembleRows returns the cell text of each row in lines. A row has one main
 // line, which holds its code or date; other lines hold wrapped text, or titles
 // and footers.
@@ -23,19 +27,17 @@ func (t *pdfTable) assembleRows(lines []line) [][]string {
 	fragmentCount := 0
 	for _, current := range lines {
 		fragmentCount += len(current)
-		if t.isCompleteRow(current) {
+		// A footer can have several fragments too, but no offer code.
+		if slices.ContainsFunc(current, isOfferCode) {
 			t.learnColumnSpans(current)
 		}
 	}
 	var baselines []float64
 	parts := make([]cellFragment, 0, fragmentCount)
 	for _, current := range lines {
-		start, isComplete := len(parts), t.isCompleteRow(current)
-		for columnIndex, part := range current {
-			if !isComplete {
-				columnIndex = t.findColumn(part)
-			}
-			parts = append(parts, cellFragment{part, columnIndex, unassignedRow})
+		start := len(parts)
+		for index, columnIndex := range t.findColumns(current) {
+			parts = append(parts, cellFragment{current[index], columnIndex, unassignedRow})
 		}
 		if t.isMainLine(parts[start:]) {
 			for index := start; index < len(parts); index++ {
@@ -103,10 +105,10 @@ func (t *pdfTable) assignBlock(block []*cellFragment, baselines []float64) {
 	endRow, _ := slices.BinarySearch(baselines, block[len(block)-1].y+tolerance)
 	for _, part := range block {
 		switch {
-		case part.rowIndex != unassignedRow:
-		case endRow-firstRow == 1 && !t.spansSeveralColumns(part.fragment):
+		case part.rowIndex != unassignedRow, t.spansSeveralColumns(part.fragment):
+		case endRow-firstRow == 1:
 			part.rowIndex = firstRow
-		case !t.spansSeveralColumns(part.fragment):
+		case !captionPattern.MatchString(part.text):
 			part.rowIndex = findAdjacentRow(part.fragment, baselines)
 		}
 	}

@@ -59,7 +59,15 @@ func TestListPDFGivesTypedRows(t *testing.T) {
 }
 
 func TestListPDFLayoutDoesNotChangeRows(t *testing.T) {
-	table := newListTable(200).WithHeader("Stateroom Type", "Next Cruise Bonus Stateroom Type")
+	assertEveryLayoutMatchesCSV(t, newListTable(200).WithHeader("Stateroom Type", "Next Cruise Bonus Stateroom Type"))
+}
+
+func TestListPDFLayoutDoesNotChangeRowsWithAnEmptyColumn(t *testing.T) {
+	assertEveryLayoutMatchesCSV(t, newListTable(30).WithColumn("Next Cruise Bonus", ""))
+}
+
+func assertEveryLayoutMatchesCSV(t *testing.T, table offerfiletest.Table) {
+	t.Helper()
 	expected := readTable(t, table).Offers
 	alignments := []offerfiletest.Alignment{offerfiletest.AlignStart, offerfiletest.AlignCenter, offerfiletest.AlignEnd}
 	for widthsName, widths := range map[string][]float64{
@@ -98,6 +106,13 @@ func TestListPDFColumnSetsMatchTheirCSV(t *testing.T) {
 			assertEqual(t, readTable(t, variant).Offers, readDocument(t, "list.pdf", writeListPDF(variant)).Offers)
 		})
 	}
+}
+
+func TestListPDFIgnoresCaptionsNextToRows(t *testing.T) {
+	table := newListTable(2)
+	withCaptions := table
+	withCaptions.Rows = [][]string{table.Rows[0], {"", "", "", "", "AUGUST 2026", "", "", "", ""}, table.Rows[1], {"", "", "Page 1 of 1", "", "", "", "", "", ""}}
+	assertEqual(t, readTable(t, table).Offers, readDocument(t, "list.pdf", writeListPDF(withCaptions)).Offers)
 }
 
 func TestListPDFReadsUnsettledDatesMonthFirst(t *testing.T) {

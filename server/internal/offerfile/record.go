@@ -2,6 +2,7 @@ package offerfile
 
 import (
 	"strings"
+	"unicode"
 
 	"tierline.app/server/internal/catalog"
 )
@@ -51,10 +52,5 @@ func countNonEmptyCells(cells []string) int {
 
 // looksLikeOfferCode distinguishes a code from a word such as "Total" or a number such as "2026".
 func looksLikeOfferCode(text string) bool {
-	const digits = "0123456789"
-	if !strings.ContainsAny(text, digits) || strings.Trim(text, digits) == "" {
-		return false
-	}
-	_, err := catalog.ParseOfferCode(text)
-	return err == nil
+	return catalog.IsWellFormedCode(text) && strings.ContainsFunc(text, unicode.IsDigit) && !isDigits(text)
 }

@@ -1,6 +1,10 @@
 package offerfile
 
-import "context"
+import (
+	"context"
+	"regexp"
+	"slices"
+)
 
 const (
 	maxRowCount  = 100_000
@@ -8,6 +12,8 @@ const (
 	// maxTitleRowCount is the number of non-empty rows that may precede the header.
 	maxTitleRowCount = 100
 )
+
+var totalLabelPattern = regexp.MustCompile(`(?i)^\s*(?:grand |sub)?totals?\b`)
 
 // sheetReader collects the records of a spreadsheet's rows.
 type sheetReader struct {
@@ -32,8 +38,7 @@ func (r *sheetReader) isPastTitleRows() bool {
 }
 
 func (r *sheetReader) readRow(cells []string, at location) error {
-	filledCount := countNonEmptyCells(cells)
-	if filledCount == 0 {
+	if countNonEmptyCells(cells) == 0 {
 		return nil
 	}
 	if r.rowCount++; r.rowCount > maxRowCount {
@@ -52,8 +57,8 @@ func (r *sheetReader) readRow(cells []string, at location) error {
 			r.titleCount++
 			return nil
 		}
-		if isNote(&current, filledCount) {
-			r.content.warnings.add("row %d is skipped because it has no offer code and too few cells for a sailing or tier", at.row)
+		if isNote(&current, cells) {
+			r.content.warnings.add("row %d is skipped as a note or total: it has no offer code", at.row)
 			return nil
 		}
 	}
@@ -66,11 +71,14 @@ func (r *sheetReader) readRow(cells []string, at location) error {
 }
 
 // isNote identifies a subtitle, total or footnote among the rows with no offer code.
-func isNote(current *record, filledCount int) bool {
+func isNote(current *record, cells []string) bool {
+	if slices.ContainsFunc(cells, totalLabelPattern.MatchString) {
+		return !isDate(current.cells[fieldSailDate])
+	}
 	if current.header.isChart() {
 		return current.cells[fieldPoints] == ""
 	}
-	return filledCount < minRowCells && !isDate(current.cells[fieldSailDate])
+	return countNonEmptyCells(cells) < minRowCells && !isDate(current.cells[fieldSailDate])
 }
 
 func (r *sheetReader) buildDocument(ctx context.Context) (*Document, error) {

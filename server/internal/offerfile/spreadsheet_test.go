@@ -62,9 +62,11 @@ func TestPlayerColumnsDoNotReachTheDocument(t *testing.T) {
 	assertEqual(t, readTable(t, table), readTable(t, withPlayer))
 }
 
-func TestFootnoteIsSkippedWithAWarning(t *testing.T) {
-	document := readDocument(t, "list.csv", append(offerfiletest.WriteCSV(newListTable(2)), "Exported by player1"...))
-	assertEqual(t, []string{"row 4 is skipped because it has no offer code and too few cells for a sailing or tier"}, document.Warnings)
+func TestNoteOrTotalIsSkippedWithAWarning(t *testing.T) {
+	for _, row := range []string{"Exported by player1", "Total,,,,,,,1500,125"} {
+		document := readDocument(t, "list.csv", append(offerfiletest.WriteCSV(newListTable(2)), row...))
+		assertEqual(t, []string{"row 4 is skipped as a note or total: it has no offer code"}, document.Warnings)
+	}
 }
 
 func TestDuplicateSailingKeepsTheBestRewardInAnyOrder(t *testing.T) {

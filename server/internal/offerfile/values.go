@@ -28,20 +28,20 @@ var (
 	nightsPrefixPattern  = regexp.MustCompile(`(?i)^(\d+)[ -]?(?:nights?|nts?|n)\b[ .:,-]*`)
 	nightsSuffixPattern  = regexp.MustCompile(`(?i) ?(?:nights?|nts?|n)$`)
 	guestsSuffixPattern  = regexp.MustCompile(`(?i) ?guests?$`)
-	trademarkPattern     = regexp.MustCompile(`(?i)[®™℠]|\((?:r|tm|sm)\)`)
+	trademarkReplacer    = strings.NewReplacer("®", "", "™", "", "℠", "", "(R)", "", "(r)", "")
 	shipParticleReplacer = strings.NewReplacer(" Of The ", " of the ", " Of the ", " of the ", " of The ", " of the ")
 	// The source cuts an itinerary at 40 characters, which can fall inside "Cruise".
 	cruiseSuffixPattern = regexp.MustCompile(`(?i) cru(?:i|is|ise)?$`)
 )
 
-// cleanText removes control and zero-width characters, expands ligatures and collapses whitespace.
+// cleanText removes trademark signs and invisible characters, expands ligatures and collapses whitespace.
 func cleanText(text string) string {
 	text = strings.Map(func(character rune) rune {
 		if !unicode.IsSpace(character) && unicode.In(character, unicode.Cc, unicode.Cf) {
 			return -1
 		}
 		return character
-	}, trademarkPattern.ReplaceAllString(text, ""))
+	}, trademarkReplacer.Replace(text))
 	return strings.Join(strings.Fields(norm.NFKC.String(text)), " ")
 }
 

@@ -20,17 +20,17 @@ func (f *font) applyCMap(cmap []byte) {
 
 // applyMappings reads entries of the form "code text", "first last text" or "first last [text ...]".
 func (f *font) applyMappings(source *lexer, isRange bool) {
-	for current := source.readToken(); current.isString(); current = source.readToken() {
+	for current := source.readToken(); current.kind.isString(); current = source.readToken() {
 		first := decodeCode(current)
 		last := first
 		if isRange {
 			last = decodeCode(source.readToken())
 		}
-		if target := source.readToken(); target.isString() {
+		if target := source.readToken(); target.kind.isString() {
 			f.mapRange(first, last, target)
 			continue
 		}
-		for target := source.readToken(); target.isString(); target = source.readToken() {
+		for target := source.readToken(); target.kind.isString(); target = source.readToken() {
 			f.mapRange(first, first, target)
 			first++
 		}

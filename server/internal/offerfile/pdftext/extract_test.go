@@ -92,21 +92,22 @@ func TestExtractJoinsGlyphsIntoRuns(t *testing.T) {
 		operators string
 		expected  []string
 	}{
-		"kerning stays in the word":           {"[(Sh) -30 (ip)] TJ", []string{"Ship"}},
-		"small gap is a space":                {"[(Sail) -250 (Date)] TJ", []string{"Sail Date"}},
-		"wide gap splits":                     {"[(Ship) -2000 (Port)] TJ", []string{"Ship", "Port"}},
-		"wide word spacing splits":            {"30 Tw (Ship Port) Tj", []string{"Ship", "Port"}},
-		"wide character spacing splits":       {"30 Tc (12) Tj", []string{"1", "2"}},
-		"adjacent operators join":             {"(Sh) Tj 12 0 Td (ip) Tj", []string{"Ship"}},
-		"overlapping text splits":             {"(Overflow) Tj 20 0 Td (Next) Tj", []string{"Overflow", "Next"}},
-		"new line splits":                     {"12 TL (One) Tj (Two) '", []string{"One", "Two"}},
-		"escapes are decoded":                 {`(\(a\)\256 (b)\\) Tj`, []string{`(a)® (b)\`}},
-		"hexadecimal string is decoded":       {"<53 68 69 7> Tj", []string{"Ship"}},
-		"comment is skipped":                  {"% (Hidden) Tj\n(Ship) Tj", []string{"Ship"}},
-		"invisible text is skipped":           {"3 Tr (Hidden) Tj", nil},
-		"inline image data is skipped":        {"BI /W 1 ID ((( EI (Ship) Tj", []string{"Ship"}},
-		"diagonal watermark is skipped":       {"(A) Tj 50 0 Td (B) Tj .7 .7 -.7 .7 0 0 Tm (DRAFT) Tj", []string{"A", "B"}},
-		"marked content properties are inert": {"/P <</Alt (Hidden)>> BDC (Ship) Tj EMC", []string{"Ship"}},
+		"kerning stays in the word":             {"[(Sh) -30 (ip)] TJ", []string{"Ship"}},
+		"small gap is a space":                  {"[(Sail) -250 (Date)] TJ", []string{"Sail Date"}},
+		"wide gap splits":                       {"[(Ship) -2000 (Port)] TJ", []string{"Ship", "Port"}},
+		"wide word spacing splits":              {"30 Tw (Ship Port) Tj", []string{"Ship", "Port"}},
+		"wide character spacing splits":         {"30 Tc (12) Tj", []string{"1", "2"}},
+		"adjacent operators join":               {"(Sh) Tj 12 0 Td (ip) Tj", []string{"Ship"}},
+		"small jump splits after a space glyph": {"(A B) Tj 20.5 0 Td (C) Tj", []string{"A B", "C"}},
+		"overlapping text splits":               {"(Overflow) Tj 20 0 Td (Next) Tj", []string{"Overflow", "Next"}},
+		"new line splits":                       {"12 TL (One) Tj (Two) '", []string{"One", "Two"}},
+		"escapes are decoded":                   {`(\(a\)\256 (b)\\) Tj`, []string{`(a)® (b)\`}},
+		"hexadecimal string is decoded":         {"<53 68 69 7> Tj", []string{"Ship"}},
+		"comment is skipped":                    {"% (Hidden) Tj\n(Ship) Tj", []string{"Ship"}},
+		"invisible text is skipped":             {"3 Tr (Hidden) Tj", nil},
+		"inline image data is skipped":          {"BI /W 1 ID ((( EI (Ship) Tj", []string{"Ship"}},
+		"diagonal watermark is skipped":         {"(A) Tj 50 0 Td (B) Tj .7 .7 -.7 .7 0 0 Tm (DRAFT) Tj", []string{"A", "B"}},
+		"marked content properties are inert":   {"/P <</Alt (Hidden)>> BDC (Ship) Tj EMC", []string{"Ship"}},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assertTexts(t, buildPage("BT /F 10 Tf "+testCase.operators+" ET"), testCase.expected...)

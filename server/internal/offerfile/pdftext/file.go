@@ -18,7 +18,9 @@ const (
 	markerSearchBytes = 1024
 	maxPageTreeDepth  = 32
 	maxReadCount      = 100_000
-	maxPredictorWidth = 1 << 16
+	// The library decodes an object stream again for each object that it reads from it.
+	maxObjectStreamWorkBytes = 1 << 30
+	maxPredictorWidth        = 1 << 16
 )
 
 var (
@@ -54,9 +56,9 @@ func newGuardedReader(ctx context.Context, data []byte) (*pdf.Reader, error) {
 	if err != nil {
 		return nil, err
 	}
-	source := &guardedFile{ctx: ctx, data: data, objectStreamChecks: map[int64]func() error{}}
+	source := &guardedFile{ctx: ctx, data: data, objectStreamChecks: map[int64]func() (int, error){}}
 	for _, offset := range objectStreamOffsets {
-		source.objectStreamChecks[int64(offset)] = sync.OnceValue(func() error { return validateObjectStream(data[offset:]) })
+		source.objectStreamChecks[int64(offset)] = sync.OnceValues(func() (int, error) { return validateObjectStream(data[offset:]) })
 	}
 	reader, err := pdf.NewReader(source, int64(len(data)))
 	if err != nil {
@@ -72,12 +74,13 @@ func newGuardedReader(ctx context.Context, data []byte) (*pdf.Reader, error) {
 // guardedFile ends the library's loops over cyclic references, which read
 // the file on every iteration, and its work for a canceled context.
 type guardedFile struct {
-	ctx       context.Context
-	data      []byte
-	readCount atomic.Int64
+	ctx               context.Context
+	data              []byte
+	readCount         atomic.Int64
+	objectStreamBytes atomic.Int64
 	// objectStreamChecks run when the library first reads at their offset. Most
 	// object streams hold accessibility tags and are never read.
-	objectStreamChecks map[int64]func() error
+	objectStreamChecks map[int64]func() (int, error)
 }
 
 func (r *guardedFile) ReadAt(buffer []byte, offset int64) (int, error) {
@@ -87,8 +90,14 @@ func (r *guardedFile) ReadAt(buffer []byte, offset int64) (int, error) {
 	if r.readCount.Add(1) > maxReadCount {
 		return 0, errors.New("too many object references")
 	}
-	if check := r.objectStreamChecks[offset]; check != nil && check() != nil {
-		return 0, check()
+	if check := r.objectStreamChecks[offset]; check != nil {
+		decodedBytes, err := check()
+		if err != nil {
+			return 0, err
+		}
+		if r.objectStreamBytes.Add(int64(decodedBytes)) > maxObjectStreamWorkBytes {
+			return 0, errors.New("too many references into object streams")
+		}
 	}
 	byteCount, err := bytes.NewReader(r.data).ReadAt(buffer, offset)
 	if offset == 0 {

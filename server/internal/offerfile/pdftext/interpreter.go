@@ -107,12 +107,18 @@ func (in *interpreter) executeContent(content []byte, current scope) error {
 	source := lexer{data: content}
 	in.operands = in.operands[:0]
 	for {
-		switch next := source.readToken(); next.kind {
+		count := len(in.operands)
+		in.operands = append(in.operands, token{})
+		next := &in.operands[count]
+		source.scanToken(next)
+		switch next.kind {
 		case tokenEnd:
 			return nil
 		case tokenDelimiter:
 			// Only TJ takes an array that matters here, so its elements are its operands.
+			in.operands = in.operands[:count]
 		case tokenKeyword:
+			in.operands = in.operands[:count]
 			if string(next.text) == "ID" {
 				source.skipInlineImage()
 				in.hasImage = true
@@ -121,7 +127,7 @@ func (in *interpreter) executeContent(content []byte, current scope) error {
 			}
 			in.operands = in.operands[:0]
 		default:
-			in.operands = append(in.operands, next)
+			// An operand stays on the stack.
 		}
 	}
 }

@@ -22,7 +22,7 @@ type token struct {
 	text   []byte
 }
 
-func (t token) isString() bool { return t.kind == tokenLiteralString || t.kind == tokenHexString }
+func (k tokenKind) isString() bool { return k == tokenLiteralString || k == tokenHexString }
 
 func (t token) isKeyword(keyword string) bool {
 	return t.kind == tokenKeyword && string(t.text) == keyword
@@ -46,35 +46,46 @@ type lexer struct {
 	offset int
 }
 
-func (l *lexer) readToken() token {
+func (l *lexer) readToken() (next token) {
+	l.scanToken(&next)
+	return next
+}
+
+// scanToken fills the zero token at next. The interpreter scans directly into
+// its operand stack, because copying tokens dominated its profile.
+func (l *lexer) scanToken(next *token) {
 	for l.offset < len(l.data) {
 		first := l.data[l.offset]
 		if byteClasses[first] == classRegular {
 			text := l.readRegularBytes()
 			if number, isNumber := parseNumber(text); isNumber {
-				return token{kind: tokenNumber, number: number}
+				next.kind, next.number = tokenNumber, number
+			} else {
+				next.kind, next.text = tokenKeyword, text
 			}
-			return token{kind: tokenKeyword, text: text}
+			return
 		}
 		l.offset++
 		switch {
 		case byteClasses[first] == classWhitespace:
+			continue
 		case first == '(':
-			return token{kind: tokenLiteralString, text: l.readLiteralString()}
+			next.kind, next.text = tokenLiteralString, l.readLiteralString()
 		case first == '/':
-			return token{kind: tokenName, text: l.readRegularBytes()}
+			next.kind, next.text = tokenName, l.readRegularBytes()
 		case first == '%':
 			l.readUntil("\r\n")
+			continue
 		case (first == '<' || first == '>') && l.offset < len(l.data) && l.data[l.offset] == first:
 			l.offset++
-			return token{kind: tokenDelimiter, text: l.data[l.offset-2 : l.offset]}
+			next.kind, next.text = tokenDelimiter, l.data[l.offset-2:l.offset]
 		case first == '<':
-			return token{kind: tokenHexString, text: l.readUntil(">")}
+			next.kind, next.text = tokenHexString, l.readUntil(">")
 		default:
-			return token{kind: tokenDelimiter, text: l.data[l.offset-1 : l.offset]}
+			next.kind, next.text = tokenDelimiter, l.data[l.offset-1:l.offset]
 		}
+		return
 	}
-	return token{}
 }
 
 func (l *lexer) readRegularBytes() []byte {

@@ -17,11 +17,11 @@ const maxObjectStreamBytes = 4 << 20
 // validateObjectStream checks the object stream that starts data for what the
 // library cannot survive: unbounded decoded size, and an unterminated
 // hexadecimal string, on which it loops forever.
-func validateObjectStream(data []byte) error {
+func validateObjectStream(data []byte) (decodedBytes int, err error) {
 	dictionaryText, encoded, _ := bytes.Cut(skipObjectHeader(data), []byte("stream"))
 	dictionary, err := parseDetachedObject(dictionaryText)
 	if err != nil {
-		return err
+		return 0, err
 	}
 	encoded = bytes.TrimPrefix(bytes.TrimPrefix(encoded, []byte("\r")), []byte("\n"))
 	keys, filters := dictionary.Keys(), listElements(dictionary.Key("Filter"))
@@ -30,24 +30,24 @@ func validateObjectStream(data []byte) error {
 	case slices.Contains(keys, "DecodeParms"), slices.Contains(keys, "Extends"):
 	case len(filters) == 1 && filters[0].Name() == "FlateDecode":
 		if decoded, err = zlib.NewReader(bytes.NewReader(encoded)); err != nil {
-			return fmt.Errorf("decode object stream: %w", err)
+			return 0, fmt.Errorf("decode object stream: %w", err)
 		}
 	case !slices.Contains(keys, "Filter") && dictionary.Key("Length").Kind() == pdf.Integer:
 		decoded = io.LimitReader(bytes.NewReader(encoded), dictionary.Key("Length").Int64())
 	}
 	if decoded == nil {
-		return errors.New("an object stream has an unsupported encoding")
+		return 0, errors.New("an object stream has an unsupported encoding")
 	}
 	objects, err := io.ReadAll(io.LimitReader(decoded, maxObjectStreamBytes+1))
 	switch {
 	case err != nil:
-		return fmt.Errorf("decode object stream: %w", err)
+		return 0, fmt.Errorf("decode object stream: %w", err)
 	case len(objects) > maxObjectStreamBytes:
-		return fmt.Errorf("an object stream is larger than %d MB", maxObjectStreamBytes>>20)
+		return 0, fmt.Errorf("an object stream is larger than %d MB", maxObjectStreamBytes>>20)
 	case bytes.LastIndexByte(objects, '<') > bytes.LastIndexByte(objects, '>'):
-		return errors.New("an object stream ends inside a string")
+		return 0, errors.New("an object stream ends inside a string")
 	}
-	return nil
+	return len(objects), nil
 }
 
 // skipObjectHeader returns data after its leading "number generation obj".

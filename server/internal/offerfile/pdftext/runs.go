@@ -38,8 +38,12 @@ type runBuilder struct {
 	// penX is the right edge of the last glyph, including a space.
 	penX            float64
 	hasPendingSpace bool
-	y, fontSize     float64
-	direction       direction
+	// drawsSpaces is true once the page has drawn a space glyph.
+	drawsSpaces bool
+	// isRepositioned is true for the first glyph of a text operator.
+	isRepositioned bool
+	y, fontSize    float64
+	direction      direction
 }
 
 // setBaseline applies to the glyphs that follow.
@@ -48,20 +52,23 @@ func (b *runBuilder) setBaseline(y, fontSize float64, textDirection direction) {
 		last := &b.runs[len(b.runs)-1]
 		b.isOpen = textDirection == last.direction && math.Abs(y-last.Y) <= maxBaselineShift*last.FontSize
 	}
-	b.y, b.fontSize, b.direction = y, fontSize, textDirection
+	b.y, b.fontSize, b.direction, b.isRepositioned = y, fontSize, textDirection, true
 }
 
 func (b *runBuilder) addGlyph(character rune, x, width float64) {
 	gap := x - b.penX
 	b.penX = x + width
-	b.isOpen = b.isOpen && math.Abs(gap) <= maxRunGap*b.fontSize
+	isWordGap := gap > minWordGap*b.fontSize
+	// Where spaces are glyphs, a jump with no space leads to another cell, however close.
+	isCellGap := isWordGap && b.isRepositioned && b.drawsSpaces && !b.hasPendingSpace
+	b.isOpen, b.isRepositioned = b.isOpen && !isCellGap && math.Abs(gap) <= maxRunGap*b.fontSize, false
 	if unicode.IsSpace(character) {
-		b.hasPendingSpace = true
+		b.hasPendingSpace, b.drawsSpaces = true, true
 		return
 	}
 	if !b.isOpen {
 		b.runs = append(b.runs, pendingRun{Run: Run{Left: x, Y: b.y, FontSize: b.fontSize}, textStart: len(b.text), direction: b.direction})
-	} else if b.hasPendingSpace || gap > minWordGap*b.fontSize {
+	} else if b.hasPendingSpace || isWordGap {
 		b.text = append(b.text, ' ')
 	}
 	b.isOpen, b.hasPendingSpace = true, false
@@ -96,6 +103,6 @@ func (b *runBuilder) takeRuns() (runs []Run, retainedBytes int64) {
 			runs = append(runs, run.Run)
 		}
 	}
-	b.text, b.runs, b.isOpen = b.text[:0], b.runs[:0], false
+	*b = runBuilder{text: b.text[:0], runs: b.runs[:0]}
 	return runs, int64(len(text) + runBytes*len(runs))
 }

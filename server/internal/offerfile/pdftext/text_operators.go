@@ -63,12 +63,13 @@ func (in *interpreter) showText(operands []token) {
 
 	scale := unitLength * state.horizontalScale
 	advance := 0.0
-	for _, operand := range operands {
-		if !operand.isString() {
+	for index := range operands {
+		operand := &operands[index]
+		if !operand.kind.isString() {
 			advance -= operand.number / glyphUnitsPerEm * state.fontSize
 			continue
 		}
-		in.codes = appendStringBytes(in.codes[:0], operand)
+		in.codes = appendStringBytes(in.codes[:0], *operand)
 		for codes := in.codes; len(codes) >= state.font.codeLength; codes = codes[state.font.codeLength:] {
 			code := int(codes[0])
 			if state.font.codeLength == 2 {

@@ -24,8 +24,8 @@ const (
 // xrefEntry locates an object by its file offset or by its object stream's number.
 type xrefEntry struct {
 	isDefined bool
-	entryType uint8
-	value     uint32
+	entryType int
+	value     int
 }
 
 // xrefValidator checks a file's cross-reference sections before the library
@@ -137,21 +137,21 @@ func readEntry(rows *bytes.Buffer, widths []int) xrefEntry {
 	}
 	value := decodeBigEndian(rows.Next(widths[1]))
 	rows.Next(widths[2])
-	return xrefEntry{isDefined: entryFree <= entryType && entryType <= entryInObjectStream, entryType: uint8(entryType), value: uint32(value)}
+	return xrefEntry{isDefined: entryFree <= entryType && entryType <= entryInObjectStream, entryType: entryType, value: value}
 }
 
 func (v *xrefValidator) listObjectStreams() ([]int, error) {
 	var offsets []int
-	isListed := map[uint32]bool{}
+	isListed := map[int]bool{}
 	for _, entry := range v.entries {
 		if !entry.isDefined || entry.entryType != entryInObjectStream || isListed[entry.value] {
 			continue
 		}
-		if int(entry.value) >= len(v.entries) || v.entries[entry.value].entryType != entryAtOffset {
+		if entry.value < 0 || entry.value >= len(v.entries) || v.entries[entry.value].entryType != entryAtOffset {
 			return nil, newDamagedError("object stream %d is missing or inside an object stream", entry.value)
 		}
 		isListed[entry.value] = true
-		offsets = append(offsets, int(v.entries[entry.value].value))
+		offsets = append(offsets, v.entries[entry.value].value)
 	}
 	return offsets, nil
 }
