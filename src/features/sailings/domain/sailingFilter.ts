@@ -1,0 +1,127 @@
+import type { Reward } from '../../../core/api/types';
+import { getCabinRank } from '../../offers/domain/cabin';
+import type { Listing } from './listing';
+import { normalizeSearchText, SAILING_FACETS, type IndexEntry } from './sailingIndex';
+
+export const FACETS = [...SAILING_FACETS, 'cabin'] as const;
+
+export type Facet = (typeof FACETS)[number];
+
+/** A sailing must match every facet that has values, and any one value of each. */
+export interface SailingFilters extends Record<Facet, string[]> {
+  coversTwoFares: boolean;
+  searchText: string;
+}
+
+export const EMPTY_FILTERS: SailingFilters = {
+  region: [],
+  ship: [],
+  month: [],
+  nights: [],
+  guests: [],
+  port: [],
+  shipClass: [],
+  cabin: [],
+  coversTwoFares: false,
+  searchText: '',
+};
+
+export interface FacetOption {
+  value: string;
+  sailingCount: number;
+}
+
+export function hasActiveFilter(filters: SailingFilters): boolean {
+  return (
+    filters.coversTwoFares ||
+    filters.searchText !== '' ||
+    FACETS.some((facet) => filters[facet].length > 0)
+  );
+}
+
+export function toggleFacetValue(
+  filters: SailingFilters,
+  facet: Facet,
+  value: string,
+): SailingFilters {
+  const values = filters[facet];
+  return {
+    ...filters,
+    [facet]: values.includes(value)
+      ? values.filter((selectedValue) => selectedValue !== value)
+      : [...values, value],
+  };
+}
+
+function selectEntries(entries: IndexEntry[], filters: SailingFilters): IndexEntry[] {
+  let selectedEntries = entries;
+  for (const facet of SAILING_FACETS.filter((name) => filters[name].length > 0)) {
+    const selectedValues = new Set(filters[facet]);
+    const isSelected = (value: string): boolean => selectedValues.has(value);
+    selectedEntries = selectedEntries.filter((entry) => entry.facetValues[facet].some(isSelected));
+  }
+  for (const word of normalizeSearchText(filters.searchText).match(/\S+/g) ?? []) {
+    selectedEntries = selectedEntries.filter((entry) => entry.searchText.includes(word));
+  }
+  return selectedEntries;
+}
+
+function isRewardMatch(reward: Reward, { cabin, coversTwoFares }: SailingFilters): boolean {
+  return (
+    (!coversTwoFares || reward.coveredGuestCount >= 2) &&
+    (cabin.length === 0 || (reward.coveredGuestCount > 0 && cabin.includes(reward.cabinType)))
+  );
+}
+
+/** One listing for each matching sailing, in the order of `entries`. */
+export function filterSailings(entries: IndexEntry[], filters: SailingFilters): Listing[] {
+  const isMatch = ({ reward }: Listing): boolean => isRewardMatch(reward, filters);
+  const listings: Listing[] = [];
+  for (const entry of selectEntries(entries, filters)) {
+    const listing = entry.listings.find(isMatch);
+    if (listing) {
+      listings.push(listing);
+    }
+  }
+  return listings;
+}
+
+function listMatchingValues(entry: IndexEntry, filters: SailingFilters, facet: Facet): string[] {
+  if (facet !== 'cabin') {
+    const isMatch = entry.listings.some(({ reward }) => isRewardMatch(reward, filters));
+    return isMatch ? entry.facetValues[facet] : [];
+  }
+  const cabinTypes = entry.listings
+    .filter(({ reward }) => reward.coveredGuestCount > 0 && isRewardMatch(reward, filters))
+    .map(({ reward }) => reward.cabinType);
+  return [...new Set(cabinTypes)];
+}
+
+function compareFacetValues(facet: Facet, first: string, second: string): number {
+  if (facet === 'nights' || facet === 'guests') {
+    return Number(first) - Number(second);
+  }
+  const rankDifference = facet === 'cabin' ? getCabinRank(second) - getCabinRank(first) : 0;
+  return rankDifference || first.localeCompare(second);
+}
+
+/**
+ * Counts the sailings that each value of `facet` matches under the other filters. A value without
+ * sailings is listed only while it is selected, so that it can be cleared.
+ */
+export function listFacetOptions(
+  entries: IndexEntry[],
+  filters: SailingFilters,
+  facet: Facet,
+): FacetOption[] {
+  const otherFilters = { ...filters, [facet]: [] };
+  const countsByValue = new Map(filters[facet].map((value) => [value, 0]));
+  for (const entry of selectEntries(entries, otherFilters)) {
+    for (const value of listMatchingValues(entry, otherFilters, facet)) {
+      countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
+    }
+  }
+  return [...countsByValue]
+    .map(([value, sailingCount]) => ({ value, sailingCount }))
+    .sort((first, second) => compareFacetValues(facet, first.value, second.value));
+}

@@ -1,0 +1,87 @@
+import type { SailingDetails } from '../../../core/api/types';
+import { toCalendarMonth, type CalendarDate } from '../../../core/dates/calendarDate';
+import type { Bundle } from '../../offers/domain/bundle';
+import {
+  findListings,
+  findListingsFromLowestTier,
+  hasDeparted,
+  listOffersAtOrBelow,
+  type Listing,
+} from './listing';
+
+export const SAILING_FACETS = [
+  'region',
+  'ship',
+  'month',
+  'nights',
+  'guests',
+  'port',
+  'shipClass',
+] as const;
+
+export type SailingFacet = (typeof SAILING_FACETS)[number];
+
+/** A sailing with everything that a filter reads, computed once. */
+export interface IndexEntry {
+  /** The filter values that match the sailing. Only `guests` has several. */
+  facetValues: Record<SailingFacet, string[]>;
+  searchText: string;
+  /** A result shows the first of these that passes the cabin and fare filters. */
+  listings: Listing[];
+}
+
+/** Removes letter case, accents and punctuation, so that "st johns" finds "St. John’s". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’.]/g, '')
+    .replace(/[,&-]/g, ' ')
+    .toLowerCase();
+}
+
+function buildEntry(sailing: SailingDetails, listings: Listing[]): IndexEntry {
+  const { region, ship, shipClass, departurePort, itinerary } = sailing;
+  return {
+    facetValues: {
+      region: [region],
+      ship: [ship],
+      month: [toCalendarMonth(sailing.sailDate)],
+      nights: [String(sailing.nights)],
+      guests: Array.from({ length: sailing.maxGuests }, (_, index) => String(index + 1)),
+      port: [departurePort],
+      shipClass: [shipClass],
+    },
+    searchText: normalizeSearchText(`${ship} ${departurePort} ${itinerary} ${region}`),
+    listings,
+  };
+}
+
+function buildIndex(
+  bundle: Bundle,
+  today: CalendarDate,
+  selectListings: (sailing: SailingDetails) => Listing[],
+): IndexEntry[] {
+  return bundle.sailings.flatMap((sailing) => {
+    const listings = hasDeparted(sailing, today) ? [] : selectListings(sailing);
+    return listings.length > 0 ? buildEntry(sailing, listings) : [];
+  });
+}
+
+/** The sailings of one offer that have not departed, by date, each with the offer to ask for. */
+export function indexOfferSailings(
+  bundle: Bundle,
+  offerCode: string,
+  today: CalendarDate,
+  includesLowerTiers = false,
+): IndexEntry[] {
+  const offers = listOffersAtOrBelow(bundle, offerCode).slice(
+    0,
+    includesLowerTiers ? undefined : 1,
+  );
+  return buildIndex(bundle, today, (sailing) => findListings(offers, sailing).slice(0, 1));
+}
+
+/** The sailings of a whole chart that have not departed, by date, each from its lowest tier up. */
+export function indexChartSailings(bundle: Bundle, today: CalendarDate): IndexEntry[] {
+  return buildIndex(bundle, today, (sailing) => findListingsFromLowestTier(bundle, sailing));
+}
