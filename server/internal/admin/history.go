@@ -1,6 +1,7 @@
 package admin
 
 import (
+	"cmp"
 	"net/http"
 	"strconv"
 
@@ -41,7 +42,8 @@ type importRow struct {
 func buildImportRows(entries []postgres.ImportEntry) []importRow {
 	rows := make([]importRow, len(entries))
 	for index, entry := range entries {
-		rows[index] = importRow{entry, statusStyles[importer.Status(entry.Status)], sourceLabels[importer.Source(entry.Source)]}
+		sourceLabel := cmp.Or(sourceLabels[importer.Source(entry.Source)], entry.Source)
+		rows[index] = importRow{entry, statusStyles[importer.Status(entry.Status)], sourceLabel}
 	}
 	return rows
 }

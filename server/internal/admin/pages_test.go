@@ -59,7 +59,7 @@ func TestCoverageCountsOnlyCompleteLists(t *testing.T) {
 	f := newSignedInFixture(t)
 	f.importMonth()
 
-	f.assertText(f.getPage("/admin/"), "July 2026 1 of 3 lists complete August 2026: no chart yet")
+	f.assertText(f.getPage("/admin/"), "July 2026 1 of 3 lists complete Next, August 2026: no chart yet")
 }
 
 func TestCoverageShowsListWithoutChart(t *testing.T) {
@@ -80,7 +80,7 @@ func TestChartPageListsTiers(t *testing.T) {
 	f := newSignedInFixture(t)
 	f.importMonth()
 
-	f.assertText(f.getPage("/admin/catalog/2607C"), "2607C01: 2 sailings 02 400 points 2607C02 List missing")
+	f.assertText(f.getPage("/admin/catalog/2607C"), "2607C01: 2 sailings 02 400 points 2607C02 No list")
 }
 
 func TestRemovalAsksForConfirmation(t *testing.T) {

@@ -40,10 +40,11 @@ var tabs = []tab{
 
 func parsePageTemplates() map[string]*template.Template {
 	shared := template.Must(template.New("").Funcs(template.FuncMap{
-		"formatNumber":    formatNumber,
-		"formatCount":     formatCount,
-		"formatMonthName": offersync.FormatMonthName,
-		"formatTime":      func(instant time.Time) string { return instant.UTC().Format("Jan 2, 2006, 15:04 UTC") },
+		"formatNumber":     formatNumber,
+		"formatCount":      formatCount,
+		"formatMonthName":  offersync.FormatMonthName,
+		"formatScreenName": formatScreenName,
+		"formatTime":       func(instant time.Time) string { return instant.UTC().Format("Jan 2, 2006, 15:04 UTC") },
 	}).ParseFS(templateFiles, "templates/*.gohtml"))
 
 	templates := map[string]*template.Template{}

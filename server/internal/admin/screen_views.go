@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"maps"
 	"net/http"
+	"regexp"
 	"slices"
 	"time"
 
@@ -29,6 +30,13 @@ type screenViewDay struct {
 
 // OldestDay returns the first day of the period.
 func (p screenViewsPage) OldestDay() screenViewDay { return p.Days[len(p.Days)-1] }
+
+var wordBoundaryPattern = regexp.MustCompile(`([a-z])([A-Z])`)
+
+// formatScreenName turns "TierChart" into "Tier Chart".
+func formatScreenName(screen string) string {
+	return wordBoundaryPattern.ReplaceAllString(screen, "$1 $2")
+}
 
 func (c *console) showScreenViews(w http.ResponseWriter, r *http.Request) error {
 	counts, err := c.DB.ListScreenViewCounts(r.Context(), screenViewDayCount)

@@ -78,7 +78,7 @@ func (c *console) signOut(w http.ResponseWriter, r *http.Request) error {
 }
 
 func (c *console) setSessionCookie(w http.ResponseWriter, token string, maxAgeSeconds int) {
-	http.SetCookie(w, &http.Cookie{
+	http.SetCookie(w, &http.Cookie{ //nolint:gosec // Secure is off only for an http PUBLIC_URL.
 		Name:     sessionCookieName,
 		Value:    token,
 		Path:     "/admin",

@@ -149,6 +149,8 @@
   width: 44px;
   height: 44px;
   border-radius: 14px;
+  font-size: 0.8125rem;
+  font-weight: 700;
 }
 
 .notice {
@@ -260,7 +262,7 @@ progress::-moz-progress-bar {
   flex-direction: column-reverse;
   justify-content: start;
   min-width: 0;
-  padding: 0 8px;
+  padding: 0 4px;
 }
 
 .statistics div + div {
@@ -268,7 +270,7 @@ progress::-moz-progress-bar {
 }
 
 .statistics dd {
-  font-size: 1.125rem;
+  font-size: clamp(0.875rem, 4vw, 1.125rem);
   font-weight: 800;
 }
 
@@ -305,4 +307,15 @@ th:first-child {
   left: 0;
   background: var(--card);
   text-align: left;
+}
+
+@media (width < 30rem) {
+  .actions .button {
+    flex: auto;
+    padding: 0 10px;
+  }
+
+  .row.expandable .tile {
+    display: none;
+  }
 }

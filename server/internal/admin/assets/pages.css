@@ -118,7 +118,7 @@ main > header {
 
 @media (width < 30rem) {
   .hero.with-progress {
-    min-height: 230px;
+    min-height: 256px;
   }
 }
 
@@ -225,7 +225,7 @@ main.centered {
 }
 
 .correction .field.short {
-  flex: 1 0 2.5rem;
+  flex: 0 0 5.5rem;
 }
 
 .bar-chart {

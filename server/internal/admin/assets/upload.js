@@ -26,10 +26,15 @@ async function sendFile(file) {
   const url = `${form.action}?${new URLSearchParams({ name: file.name })}`;
   try {
     const response = await fetch(url, { method: 'POST', body: file, redirect: 'manual' });
-    if (response.ok) return null;
-    if (response.type === 'opaqueredirect')
+    if (response.ok) {
+      return null;
+    }
+    if (response.type === 'opaqueredirect') {
       return 'You are signed out. Reload this page and sign in.';
-    if (response.status === 413) return 'It is too large for this server.';
+    }
+    if (response.status === 413) {
+      return 'It is too large for this server.';
+    }
     return 'The server could not store it. Try again.';
   } catch {
     return 'The connection failed. Try again.';
@@ -59,7 +64,9 @@ async function sendFiles(files) {
     transferProgress.value = index;
     transferLabel.textContent = `Sending ${index + 1} of ${files.length}: ${file.name}`;
     const errorMessage = await sendFile(file);
-    if (errorMessage) showTransferError(`${file.name} was not sent. ${errorMessage}`);
+    if (errorMessage) {
+      showTransferError(`${file.name} was not sent. ${errorMessage}`);
+    }
   }
   transferStatus.hidden = true;
   removeEventListener('beforeunload', confirmUnload);
@@ -71,7 +78,9 @@ function replaceUploadList(html) {
     (details) => details.id,
   );
   uploadList.innerHTML = html;
-  for (const id of expandedIds) document.getElementById(id)?.setAttribute('open', '');
+  for (const id of expandedIds) {
+    document.getElementById(id)?.setAttribute('open', '');
+  }
 }
 
 function connectSocket() {
@@ -82,7 +91,9 @@ function connectSocket() {
   });
   socket.addEventListener('close', (event) => {
     const isSessionEnded = event.code === 1008;
-    if (isSessionEnded) return location.reload();
+    if (isSessionEnded) {
+      return location.reload();
+    }
     connectionNotice.hidden = false;
     setTimeout(connectSocket, RECONNECT_DELAY_MS);
   });
