@@ -152,6 +152,83 @@ paths:
       responses:
         '204': { description: The view was counted. }
         default: { $ref: '#/components/responses/Problem' }
+  /files/{name}:
+    get:
+      operationId: getFile
+      tags: [site]
+      summary: Download the original PDF that a `pdfUrl` names. The content of a URL never changes.
+      parameters:
+        - { name: name, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: The PDF.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        '206': { description: The bytes that the `Range` header selects. }
+        '304': { $ref: '#/components/responses/NotModified' }
+        default: { $ref: '#/components/responses/Problem' }
+  /s/{id}:
+    get:
+      operationId: getSharePage
+      tags: [site]
+      summary: Get the web page of a shared sailing.
+      parameters:
+        - { name: id, in: path, required: true, description: The sailing's id., schema: { type: string } }
+      responses:
+        '200':
+          description: The sailing's page.
+          content: { text/html: {} }
+        '404':
+          description: The page for an unknown or malformed id.
+          content: { text/html: {} }
+        '503':
+          description: The page for an id that cannot be looked up while the database is unavailable.
+          content: { text/html: {} }
+        default: { $ref: '#/components/responses/Problem' }
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAssociation
+      tags: [site]
+      summary: Let the iOS app open `/s/*`. Answers 404 unless `APPLE_APP_IDS` is set.
+      responses:
+        '200':
+          description: The association file.
+          content:
+            application/json:
+              schema: { type: object, required: [applinks], properties: { applinks: { type: object } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssociation
+      tags: [site]
+      summary: Let the Android app open this host's links. Answers 404 unless `ANDROID_PACKAGE_NAME` is set.
+      responses:
+        '200':
+          description: The association file.
+          content:
+            application/json:
+              schema: { type: array, items: { type: object } }
+        default: { $ref: '#/components/responses/Problem' }
+  /healthz:
+    get:
+      operationId: getLiveness
+      tags: [site]
+      summary: Report that the server is running and has loaded a catalog.
+      responses:
+        '200':
+          description: The server is running.
+          content: { text/plain: {} }
+  /readyz:
+    get:
+      operationId: getReadiness
+      tags: [site]
+      summary: Report whether the database is reachable. Answers 503 if it is not.
+      responses:
+        '200':
+          description: The catalog is current.
+          content: { text/plain: {} }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   parameters:
     Code:
