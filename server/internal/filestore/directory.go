@@ -50,18 +50,6 @@ func (d *Directory) Get(_ context.Context, key string) ([]byte, error) {
 	return content, nil
 }
 
-// Delete implements Store.
-func (d *Directory) Delete(_ context.Context, key string) error {
-	path, err := d.resolvePath(key)
-	if err != nil {
-		return err
-	}
-	if err := os.Remove(path); err != nil && !errors.Is(err, fs.ErrNotExist) {
-		return fmt.Errorf("delete file %q: %w", key, err)
-	}
-	return nil
-}
-
 func (d *Directory) resolvePath(key string) (string, error) {
 	if err := validateKey(key); err != nil {
 		return "", err

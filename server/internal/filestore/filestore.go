@@ -18,8 +18,6 @@ type Store interface {
 	Put(ctx context.Context, key string, content []byte) error
 	// Get returns a file's content, or an error that wraps ErrNotFound.
 	Get(ctx context.Context, key string) ([]byte, error)
-	// Delete removes a file. Deleting a missing file is not an error.
-	Delete(ctx context.Context, key string) error
 }
 
 func validateKey(key string) error {

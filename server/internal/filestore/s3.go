@@ -75,14 +75,3 @@ func (s *S3) Get(ctx context.Context, key string) ([]byte, error) {
 	}
 	return content, nil
 }
-
-// Delete implements Store.
-func (s *S3) Delete(ctx context.Context, key string) error {
-	if err := validateKey(key); err != nil {
-		return err
-	}
-	if _, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &s.bucket, Key: &key}); err != nil {
-		return fmt.Errorf("delete file %q from bucket %q: %w", key, s.bucket, err)
-	}
-	return nil
-}
