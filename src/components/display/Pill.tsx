@@ -11,12 +11,14 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  dotColor?: string;
 }
 
-export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
+export function Pill({ label, tone = 'neutral', icon, dotColor }: PillProps): ReactNode {
   const { fill, content } = TONE_COLORS[tone];
   return (
     <View style={[styles.pill, { backgroundColor: useTheme().colors[fill] }]}>
+      {dotColor ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
       {icon && <Icon name={icon} size={13} color={content} />}
       <AppText variant="label" color={content} maxFontSizeMultiplier={1.5}>
         {label}
@@ -26,6 +28,7 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -86,6 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.sm,
-    maxWidth: '48%',
+    flexWrap: 'wrap',
+    maxWidth: '54%',
   },
 }));

@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { listHolderNames } from '../domain/holder';
+import { formatHolderName, listHolderNames, type HolderName } from '../domain/holder';
 import { usePlayerData } from './PlayerProvider';
 
 export function useHolderNames(): string[] {
@@ -10,4 +10,9 @@ export function useHolderNames(): string[] {
 /** False for a single player, who then sees no holder field or label. */
 export function useIsSharedPhone(): boolean {
   return usePlayerData((data) => data.settings.isSharedPhone || listHolderNames(data).length > 0);
+}
+
+/** Null for a single player. */
+export function useHolderLabel(holderName: HolderName): string | null {
+  return useIsSharedPhone() ? formatHolderName(holderName) : null;
 }
