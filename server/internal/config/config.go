@@ -25,7 +25,7 @@ type Config struct {
 	// 24 requests a minute each.
 	RateLimitPerMinute int `env:"RATE_LIMIT_PER_MINUTE" envDefault:"12000"`
 	// TrustedProxies are the only peers whose X-Forwarded-For header counts.
-	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	TrustedProxies Networks `env:"TRUSTED_PROXIES"`
 
 	AppLinks AppLinks
 }
@@ -43,7 +43,10 @@ type AppLinks struct {
 
 // Load parses environ, which has the form of os.Environ. The last entry for a variable applies.
 func Load(environ []string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environ)})
+	config, err := env.ParseAsWithOptions[Config](env.Options{
+		Environment: env.ToMap(environ),
+		FuncMap:     map[reflect.Type]env.ParserFunc{reflect.TypeFor[Networks](): parseNetworks},
+	})
 	if err != nil {
 		return Config{}, nameVariable(err)
 	}
@@ -54,6 +57,25 @@ func Load(environ []string) (Config, error) {
 		}
 	}
 	return config, config.validate()
+}
+
+// Networks is a comma-separated list of IP addresses and CIDR networks.
+type Networks []netip.Prefix
+
+func parseNetworks(text string) (any, error) {
+	var networks Networks
+	for entry := range strings.SplitSeq(text, ",") {
+		entry = strings.TrimSpace(entry)
+		if address, err := netip.ParseAddr(entry); err == nil {
+			entry = fmt.Sprintf("%s/%d", address, address.BitLen())
+		}
+		network, err := netip.ParsePrefix(entry)
+		if err != nil {
+			return nil, fmt.Errorf("%q is not an IP address or a CIDR network", entry)
+		}
+		networks = append(networks, network)
+	}
+	return networks, nil
 }
 
 // nameVariable restates a parse error, which names a struct field, with the field's variable.

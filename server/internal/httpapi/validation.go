@@ -52,6 +52,7 @@ func writeValidationProblem(
 	_, isTooLarge := errors.AsType[*http.MaxBytesError](err)
 	switch {
 	case errors.Is(err, routers.ErrMethodNotAllowed):
+		w.Header().Set("Allow", listAllowedMethods(r.URL.Path))
 		writeProblem(w, http.StatusMethodNotAllowed, fmt.Sprintf("path %.120q does not allow method %.20s", r.URL.Path, r.Method))
 	case isTooLarge:
 		writeProblem(w, http.StatusRequestEntityTooLarge, fmt.Sprintf("the request body exceeds %d bytes", maxBodyBytes))
@@ -66,6 +67,13 @@ func writeValidationProblem(
 		name := requestErr.Parameter.Name
 		writeParameterProblem(w, name, joinQueryValues(r, name), describeParameterError(requestErr))
 	}
+}
+
+func listAllowedMethods(path string) string {
+	if path == "/analytics" {
+		return http.MethodPost
+	}
+	return "GET, HEAD"
 }
 
 func describeParameterError(err *openapi3filter.RequestError) string {

@@ -14,7 +14,7 @@ const AssetsPath = "/assets/"
 //go:embed assets scenes
 var files embed.FS
 
-// NewAssetHandler serves the fonts, the icon and the preview images below AssetsPath.
+// NewAssetHandler serves the icon and the preview images below AssetsPath.
 func NewAssetHandler() http.Handler {
 	fileServer := http.FileServerFS(files)
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
@@ -24,6 +24,9 @@ func NewAssetHandler() http.Handler {
 }
 
 // scene names scenes/NAME.svg and its rendering as a link preview, assets/NAME.jpg.
+// After editing a scene, render it again:
+//
+//	chromium --headless --window-size=1200,630 --screenshot=assets/NAME.jpg scenes/NAME.svg
 type scene string
 
 const (

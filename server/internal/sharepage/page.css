@@ -1,16 +1,3 @@
-@font-face {
-  font-family: Inter;
-  font-weight: 500;
-  font-display: swap;
-  src: url('/assets/inter-500.woff2');
-}
-@font-face {
-  font-family: Inter;
-  font-weight: 700 800;
-  font-display: swap;
-  src: url('/assets/inter-700.woff2');
-}
-
 :root {
   --background: #ffffff;
   --backdrop: #f6f5f3;
@@ -122,7 +109,7 @@ footer {
   margin-top: 6px;
 }
 .subtitle span {
-  display: inline-block;
+  display: block;
 }
 .message {
   margin: 10px 0 20px;
@@ -211,22 +198,24 @@ footer {
 
 .button {
   display: grid;
-  flex: 1 1 7rem;
+  flex: 1 1 0;
   place-items: center;
   min-height: 52px;
-  padding: 8px 12px;
+  padding: 8px;
   border: 1px solid var(--border);
   border-radius: 16px;
   background: var(--card);
   color: var(--text);
-  font-size: 1rem;
+  font-size: 0.9375rem;
   font-weight: 700;
   text-decoration: none;
+  white-space: nowrap;
 }
 .button.primary {
   border-color: var(--accent);
   background: var(--accent);
   color: #1a1a1a;
+  font-size: 1rem;
 }
 .button:active {
   opacity: 0.85;

@@ -34,7 +34,7 @@
         {{- with .Sailing}}
         <p class="eyebrow">Shared with you</p>
         <h1>{{$.Title}}</h1>
-        <p class="subtitle">{{.Ship}} · {{.DeparturePort}} · <span>{{.DateRange}}</span></p>
+        <p class="subtitle">{{.Ship}} · {{.DeparturePort}} <span>{{.DateRange}}</span></p>
 
         <ul class="card figures">
           <li><strong>{{.Nights}}</strong> {{.NightsLabel}}</li>
@@ -58,7 +58,7 @@
             <svg viewBox="0 0 24 24" aria-hidden="true">
               <path d="M6 17l-2-5.5 8-2.5 8 2.5-2 5.5M7 10.5V6h10v4.5M12 3v3M3 20q2.25-2 4.5 0t4.5 0 4.5 0 4.5 0" />
             </svg>
-            <p><strong>{{.Ship}}</strong> {{if eq .ShipClass "Other"}}Your ship{{else}}{{.ShipClass}} class{{end}}</p>
+            <p><strong>{{.Ship}}</strong> {{if eq .ShipClass "Other"}}Cruise ship{{else}}{{.ShipClass}} class{{end}}</p>
           </li>
           <li>
             <svg viewBox="0 0 24 24" aria-hidden="true">

@@ -84,7 +84,9 @@ func (d *Database) Connect(t testing.TB) *pgx.Conn {
 // Exec runs sql as an operator would in psql.
 func (d *Database) Exec(t testing.TB, sql string, arguments ...any) {
 	t.Helper()
-	if _, err := d.Connect(t).Exec(t.Context(), sql, arguments...); err != nil {
+	connection := d.Connect(t)
+	defer connection.Close(t.Context())
+	if _, err := connection.Exec(t.Context(), sql, arguments...); err != nil {
 		t.Fatal(err)
 	}
 }
@@ -92,8 +94,10 @@ func (d *Database) Exec(t testing.TB, sql string, arguments ...any) {
 // QueryValue returns the only value of sql's first row.
 func QueryValue[T any](t testing.TB, database *Database, sql string, arguments ...any) T {
 	t.Helper()
+	connection := database.Connect(t)
+	defer connection.Close(t.Context())
 	var value T
-	if err := database.Connect(t).QueryRow(t.Context(), sql, arguments...).Scan(&value); err != nil {
+	if err := connection.QueryRow(t.Context(), sql, arguments...).Scan(&value); err != nil {
 		t.Fatal(err)
 	}
 	return value
