@@ -1,8 +1,35 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
-import { TabHeader } from '../../components/navigation/TabHeader';
+import { StackHeader } from '../../components/navigation/StackHeader';
+import { SavedCopyBanner } from '../../components/offers/SavedCopyBanner';
+import { ChartFallback } from '../../components/planning/ChartFallback';
+import { PlanningSkeleton } from '../../components/planning/PlanningSkeleton';
+import { PreviewNote } from '../../components/planning/PreviewNote';
+import { TierComparisonView } from '../../components/planning/TierComparisonView';
+import { useCruise } from '../../features/cruises/application/useCruise';
+import { useProgram } from '../../features/offers/application/useCatalogResources';
+import { formatChartName } from '../../features/offers/domain/chartLabels';
+import { useCruisePlan } from '../../features/planning/application/useCruisePlan';
+import type { StackScreenProps } from '../../navigation/routes';
 
-export function TierComparisonScreen(): ReactNode {
-  return <Screen header={<TabHeader title="TierComparison" />} />;
+export function TierComparisonScreen({ route }: StackScreenProps<'TierComparison'>): ReactNode {
+  const cruise = useCruise(route.params.cruiseId);
+  const program = useProgram().data;
+  const { cruiseChart, source, points } = useCruisePlan(cruise);
+  const subtitle = source ? formatChartName(source.chart, program) : cruise?.shipName;
+
+  return (
+    <Screen header={<StackHeader title="Compare Tiers" subtitle={subtitle} />}>
+      {cruise && source ? (
+        <>
+          <SavedCopyBanner resource={cruiseChart.bundle} />
+          <PreviewNote chart={source.chart} isPreview={source.isPreview} />
+          <TierComparisonView cruise={cruise} bundle={source.bundle} points={points} />
+        </>
+      ) : (
+        <ChartFallback cruiseChart={cruiseChart} skeleton={<PlanningSkeleton />} />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+
+import { formatDateRange } from '../../core/dates/formatDate';
+import { formatInteger } from '../../core/format/formatNumber';
+import type { YearSummary } from '../../features/planning/domain/annualStatus';
+import {
+  MAX_ADJUSTMENT_POINTS,
+  parseAdjustmentPoints,
+  saveStatusAdjustment,
+} from '../../features/planning/domain/statusAdjustment';
+import { useUpdatePlayerData } from '../../features/player/application/PlayerProvider';
+import type { HolderName } from '../../features/player/domain/holder';
+import { AppText } from '../display/AppText';
+import { Sheet } from '../feedback/Sheet';
+import { showToast } from '../feedback/Toast';
+import { Button } from '../inputs/Button';
+import { TextField } from '../inputs/TextField';
+
+const INVALID_POINTS_TEXT = `Enter whole points, from 0 to ${formatInteger(MAX_ADJUSTMENT_POINTS)}.`;
+
+interface AdjustmentSheetProps {
+  year: YearSummary;
+  holderName: HolderName;
+  onClose: () => void;
+}
+
+export function AdjustmentSheet({ year, holderName, onClose }: AdjustmentSheetProps): ReactNode {
+  const updateData = useUpdatePlayerData();
+  const { startYear, adjustmentPoints, totalPoints } = year;
+  const [text, setText] = useState(adjustmentPoints > 0 ? String(adjustmentPoints) : '');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const points = parseAdjustmentPoints(text);
+  const loggedPoints = totalPoints - adjustmentPoints;
+
+  const saveAdjustment = async (): Promise<void> => {
+    setIsSubmitted(true);
+    if (points === null) {
+      return;
+    }
+    onClose();
+    if (await updateData((data) => saveStatusAdjustment(data, { holderName, startYear, points }))) {
+      showToast({ message: 'Annual points updated' });
+    }
+  };
+
+  return (
+    <Sheet
+      title="Play you didn’t log"
+      onClose={onClose}
+      footer={<Button label="Save" onPress={saveAdjustment} />}
+    >
+      <AppText color="textSecondary">
+        {`Add points from ${formatDateRange(year.startDate, year.endDate)} that aren’t in your nightly logs, so the total matches the casino’s.`}
+      </AppText>
+      <TextField
+        label="Points not logged"
+        placeholder="0"
+        inputMode="numeric"
+        hint={`${formatInteger(loggedPoints)} logged · ${formatInteger(loggedPoints + (points ?? 0))} in total`}
+        error={isSubmitted && points === null ? INVALID_POINTS_TEXT : null}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={saveAdjustment}
+      />
+    </Sheet>
+  );
+}

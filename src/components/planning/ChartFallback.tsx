@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import type { CruiseChart } from '../../features/cruises/application/useCruiseChart';
+import { EmptyState } from '../feedback/EmptyState';
+import { ResourceFallback } from '../offers/ResourceFallback';
+
+interface ChartFallbackProps {
+  cruiseChart: CruiseChart;
+  skeleton?: ReactNode;
+}
+
+/** What a planning view shows while the cruise has no chart. */
+export function ChartFallback({ cruiseChart, skeleton }: ChartFallbackProps): ReactNode {
+  return cruiseChart.isUnpublished ? (
+    <EmptyState
+      icon="podium"
+      title="No chart for this cruise"
+      message="Its month’s chart isn’t published. You can choose another one in Tier Chart."
+    />
+  ) : (
+    <ResourceFallback resource={cruiseChart.bundle} skeleton={skeleton} />
+  );
+}

@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Cruise } from '../../features/cruises/domain/cruise';
+import { updateCruise } from '../../features/cruises/domain/cruiseUpdates';
+import { useCruisePlan } from '../../features/planning/application/useCruisePlan';
+import type { Goal } from '../../features/planning/domain/goal';
+import {
+  describeGoalChange,
+  formatGoalName,
+  formatGoalSubject,
+  listGoalNotes,
+} from '../../features/planning/domain/goalLabels';
+import { useUpdatePlayerData } from '../../features/player/application/PlayerProvider';
+import { spacing } from '../../theme/metrics';
+import { AppText } from '../display/AppText';
+import { Note } from '../display/Note';
+import { Tile } from '../display/Tile';
+import { Banner } from '../feedback/Banner';
+import { Button } from '../inputs/Button';
+import { IconButton } from '../inputs/IconButton';
+import { Card } from '../layout/Card';
+import { Row } from '../layout/Row';
+import { CabinGoalSheet } from './CabinGoalSheet';
+import { GoalProgress } from './GoalProgress';
+import { GoalSheet } from './GoalSheet';
+import { PreviewNote } from './PreviewNote';
+
+/** Renders only if the cruise has a goal. */
+export function GoalCard({ cruise }: { cruise: Cruise }): ReactNode {
+  return cruise.goal && <GoalCardContent cruise={cruise} goal={cruise.goal} />;
+}
+
+function GoalCardContent({ cruise, goal }: { cruise: Cruise; goal: Goal }): ReactNode {
+  const updateData = useUpdatePlayerData();
+  const { source, points, isPast, resolution } = useCruisePlan(cruise);
+  const [sheetKind, setSheetKind] = useState<'tier' | 'cabin' | null>(null);
+  const { target } = goal;
+  const change = resolution && describeGoalChange(goal.resolution, resolution);
+  const acknowledgeChange = (): void =>
+    void updateData((data) =>
+      updateCruise(data, cruise.id, { goal: resolution ? { target, resolution } : goal }),
+    );
+  const closeSheet = (): void => setSheetKind(null);
+
+  return (
+    <Card>
+      <Row style={styles.header}>
+        <Tile icon="flag" />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="rowTitle">
+            {`Goal: ${formatGoalName(target)}`}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatGoalSubject(target, resolution)}
+          </AppText>
+        </View>
+        <IconButton
+          icon="create-outline"
+          label="Change or remove goal"
+          onPress={() => setSheetKind(target.kind)}
+        />
+      </Row>
+      {change && (
+        <Banner
+          icon="swap-horizontal"
+          {...change}
+          action={{ label: 'Got it', onPress: acknowledgeChange }}
+        />
+      )}
+      {resolution?.tier && <GoalProgress tier={resolution.tier} points={points} isPast={isPast} />}
+      {listGoalNotes({ cruise, target, resolution, source, points }).map((text) => (
+        <Note key={text} text={text} />
+      ))}
+      {resolution && <PreviewNote chart={resolution.chart} isPreview={resolution.isPreview} />}
+      {sheetKind === 'tier' && <GoalSheet cruise={cruise} onClose={closeSheet} />}
+      {sheetKind === 'cabin' && target.kind === 'cabin' && (
+        <CabinGoalSheet
+          cruise={cruise}
+          sailing={target.sailing}
+          knownCabinTypes={[target.cabinType]}
+          extraAction={
+            <Button
+              label="Choose a tier instead"
+              variant="secondary"
+              onPress={() => setSheetKind('tier')}
+            />
+          }
+          onClose={closeSheet}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg },
+  titles: { flex: 1, gap: 1 },
+});

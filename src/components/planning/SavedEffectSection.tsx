@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useToday } from '../../core/dates/CurrentTimeProvider';
+import { formatDate } from '../../core/dates/formatDate';
+import { formatListing, NO_TIER_NAME } from '../../features/planning/domain/comparisonLabels';
+import type { Listing } from '../../features/planning/domain/listing';
+import { compareSailings, type TierPair } from '../../features/planning/domain/tierComparison';
+import { usePlayerData } from '../../features/player/application/PlayerProvider';
+import { spacing } from '../../theme/metrics';
+import { RegionThumbnail } from '../art/RegionArt';
+import { AppText } from '../display/AppText';
+import { Pill } from '../display/Pill';
+import { Tile } from '../display/Tile';
+import { ListCard } from '../layout/Card';
+import { ListRow } from '../layout/ListRow';
+import { Row } from '../layout/Row';
+import { Section } from '../layout/Section';
+import { SAILING_EFFECT_STYLES } from './sailingEffects';
+
+export function SavedEffectSection({ pair }: { pair: TierPair }): ReactNode {
+  const today = useToday();
+  const sailings = usePlayerData((data) => data.savedSailings).map(({ snapshot }) => snapshot);
+  const comparisons = compareSailings(pair, sailings, today);
+  return (
+    <Section title="Your saved sailings">
+      <ListCard>
+        {comparisons.length === 0 && (
+          <ListRow
+            leading={<Tile icon="heart-outline" tone="neutral" />}
+            title="None to compare"
+            subtitle="Save a sailing to see here what each tier books on it."
+          />
+        )}
+        {comparisons.map(({ sailing, currentListing, higherListing, effect }) => (
+          <View key={sailing.id} accessible>
+            <ListRow
+              leading={<RegionThumbnail region={sailing.region} size={42} />}
+              title={sailing.itinerary}
+              subtitle={`${sailing.ship} · ${formatDate(sailing.sailDate)}`}
+            />
+            <View style={styles.details}>
+              <Row>
+                <Pill {...SAILING_EFFECT_STYLES[effect]} />
+              </Row>
+              {effect !== 'notOffered' && (
+                <>
+                  <ListingLine
+                    name={pair.currentTier?.name ?? NO_TIER_NAME}
+                    listing={currentListing}
+                  />
+                  <ListingLine name={pair.higherTier.name} listing={higherListing} />
+                </>
+              )}
+            </View>
+          </View>
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function ListingLine({ name, listing }: { name: string; listing: Listing }): ReactNode {
+  return (
+    <Row style={styles.line}>
+      <AppText variant="captionBold" style={styles.tierName}>
+        {name}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {formatListing(listing)}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.xs, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
+  line: { alignItems: 'flex-start' },
+  tierName: { minWidth: 46, flexShrink: 0 },
+});

@@ -1,0 +1,32 @@
+import type { Reward, Tier } from '../../../core/api/types';
+import { isListComplete, type Bundle } from '../../offers/domain/bundle';
+
+/** What a tier's list says about one sailing. Only a complete list proves `notOffered`. */
+export type Listing = Reward | 'notOffered' | 'unknown';
+
+/** A null tier, below the lowest threshold, offers nothing. */
+export function isTierListComplete(bundle: Bundle, tier: Tier | null): boolean {
+  if (!tier) {
+    return true;
+  }
+  const offer = bundle.offersByCode.get(tier.offerCode);
+  return offer !== undefined && isListComplete(offer);
+}
+
+export function getListing(bundle: Bundle, tier: Tier | null, sailingId: string): Listing {
+  const reward = tier && bundle.offersByCode.get(tier.offerCode)?.rewardsBySailingId.get(sailingId);
+  return reward ?? (isTierListComplete(bundle, tier) ? 'notOffered' : 'unknown');
+}
+
+export function isReward(listing: Listing): listing is Reward {
+  return typeof listing === 'object';
+}
+
+/** False for money off, which names a cabin but pays for none. */
+export function isCabinReward(listing: Listing): listing is Reward {
+  return isReward(listing) && listing.coveredGuestCount > 0;
+}
+
+export function listTiersAscending(bundle: Bundle): Tier[] {
+  return [...(bundle.chart?.tiers ?? [])].sort((first, second) => first.rank - second.rank);
+}

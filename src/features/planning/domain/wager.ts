@@ -1,0 +1,21 @@
+import type { Program } from '../../../core/api/types';
+import { formatCount, formatUsd } from '../../../core/format/formatNumber';
+
+export interface Wager {
+  slotsUsd: number;
+  videoPokerUsd: number;
+}
+
+/** The total of the bets that earn `points`. */
+export function getWager(points: number, program: Program): Wager {
+  return {
+    slotsUsd: points * program.slotsWagerPerPointUsd,
+    videoPokerUsd: points * program.videoPokerWagerPerPointUsd,
+  };
+}
+
+/** "240 points is about $1,200 through the slots" */
+export function formatSlotsWager(points: number, program: Program): string {
+  const { slotsUsd } = getWager(points, program);
+  return `${formatCount(points, 'point')} is about ${formatUsd(slotsUsd)} through the slots`;
+}
