@@ -125,6 +125,7 @@ func TestUnusableSpreadsheetIsRejectedWithItsCause(t *testing.T) {
 		"truncated XLSX":     {workbook[:len(workbook)/2], CauseTruncated, "truncated"},
 		"other archive":      {writeArchive(t, "notes.txt", nil), CauseUnsupportedFormat, "not an XLSX"},
 		"oversized archive":  {writeArchive(t, "xl/workbook.xml", make([]byte, maxUnzippedBytes+1)), CauseLimitExceeded, "unzipped"},
+		"oversized part":     {writeArchive(t, "xl/sharedStrings.xml", make([]byte, maxDecodedPartBytes+1)), CauseLimitExceeded, "sharedStrings"},
 		"XLS":                {compoundFileSignature, CauseUnsupportedFormat, "XLS"},
 		"encrypted XLSX":     {slices.Concat(compoundFileSignature, encryptedPackageName), CausePasswordProtected, "password"},
 	} {

@@ -5,12 +5,17 @@ import (
 	"bytes"
 	"context"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/xuri/excelize/v2"
 )
 
-const maxUnzippedBytes = 50 << 20
+const (
+	maxUnzippedBytes = 50 << 20
+	// excelize streams worksheets, but decodes other XML parts whole at many times their size.
+	maxDecodedPartBytes = 2 << 20
+)
 
 // encryptedPackageName is the UTF-16LE name of the stream that holds an encrypted workbook.
 var encryptedPackageName = []byte("E\x00n\x00c\x00r\x00y\x00p\x00t\x00e\x00d\x00P\x00a\x00c\x00k\x00a\x00g\x00e\x00")
@@ -60,6 +65,9 @@ func validateArchive(data []byte) error {
 		hasWorkbook = hasWorkbook || file.Name == "xl/workbook.xml"
 		if unzippedBytes += min(file.UncompressedSize64, maxUnzippedBytes+1); unzippedBytes > maxUnzippedBytes {
 			return newRejection(CauseLimitExceeded, "the workbook is larger than the limit of %d MB when unzipped", maxUnzippedBytes>>20)
+		}
+		if !strings.HasPrefix(file.Name, "xl/worksheets/") && !strings.HasPrefix(file.Name, "xl/media/") && file.UncompressedSize64 > maxDecodedPartBytes {
+			return newRejection(CauseLimitExceeded, "the workbook's part %.80q is larger than the limit of %d MB; save the sheet as CSV", file.Name, maxDecodedPartBytes>>20)
 		}
 	}
 	if !hasWorkbook {
