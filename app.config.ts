@@ -1,4 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import appJson from './app.json';
 
@@ -13,10 +14,21 @@ function parseApiUrl(text: string | undefined): URL {
   return url;
 }
 
+/**
+ * expo-notifications adds the remote-push entitlement, which local notifications do not need. Mods
+ * run in reverse order of registration, so this one runs after those of the plugins in `app.json`.
+ */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
 /** Adds to `app.json` the values that depend on the server's address. */
 export default function createReleaseConfig({ config }: ConfigContext): ExpoConfig {
   const { origin, hostname } = parseApiUrl(process.env.TIERLINE_API_URL);
-  return {
+  return withoutPushEntitlement({
     name: appJson.expo.name,
     slug: appJson.expo.slug,
     ...config,
@@ -33,5 +45,5 @@ export default function createReleaseConfig({ config }: ConfigContext): ExpoConf
       ],
     },
     extra: { apiUrl: origin },
-  };
+  });
 }

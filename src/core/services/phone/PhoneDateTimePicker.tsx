@@ -4,6 +4,7 @@ import NativeDateTimePicker, {
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { darkColors, lightColors } from '../../../theme/colors';
 import type { DateTimePickerProps } from '../Services';
 
 function AndroidPickerDialog({ mode, value, onChange, onClose }: DateTimePickerProps): null {
@@ -16,6 +17,8 @@ function AndroidPickerDialog({ mode, value, onChange, onClose }: DateTimePickerP
         onClose();
       },
       onDismiss: onClose,
+      // If the dialog cannot open, the library calls neither of the above.
+      onError: onClose,
     });
   });
   useEffect(() => openDialog(), []);
@@ -36,6 +39,7 @@ function IosInlinePicker({
       display={mode === 'date' ? 'inline' : 'spinner'}
       value={value}
       themeVariant={colorScheme}
+      accentColor={(colorScheme === 'dark' ? darkColors : lightColors).accentText}
       onValueChange={(_event, selectedValue) => onChange(selectedValue)}
       style={styles.picker}
     />

@@ -13,6 +13,12 @@ export function getOfferFile(name: string): File {
   return new File(getOfferDirectory(), name);
 }
 
+function deleteIfExists(file: File): void {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
 export const phoneFileCache: FileCache = {
   async listFiles() {
     return getOfferDirectory()
@@ -31,15 +37,18 @@ export const phoneFileCache: FileCache = {
 
   async writeFile(name, content) {
     const temporaryFile = new File(Paths.cache, `${name}.partial`);
-    temporaryFile.create({ overwrite: true });
-    temporaryFile.write(content);
-    await temporaryFile.move(getOfferFile(name), { overwrite: true });
+    try {
+      temporaryFile.write(content);
+      await temporaryFile.move(getOfferFile(name), { overwrite: true });
+    } catch (error) {
+      // On a full disk, the partial file would take the space that the next player-data write needs.
+      // This is not a `finally`, because `move` makes `temporaryFile` refer to the destination.
+      deleteIfExists(temporaryFile);
+      throw error;
+    }
   },
 
   async deleteFile(name) {
-    const file = getOfferFile(name);
-    if (file.exists) {
-      file.delete();
-    }
+    deleteIfExists(getOfferFile(name));
   },
 };

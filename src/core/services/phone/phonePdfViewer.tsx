@@ -16,11 +16,13 @@ function StoredPdfWebView({ fileName, onError }: StoredPdfProps): ReactNode {
       allowingReadAccessToURL={getOfferDirectory().uri}
       javaScriptEnabled={false}
       onError={onError}
+      // iOS can end the web view's process to free memory, which leaves a blank page and no error.
+      onContentProcessDidTerminate={onError}
     />
   );
 }
 
-/** Rejects if no installed app opens PDFs. */
+/** Resolves when the viewer closes. Rejects if no installed app opens PDFs. */
 async function openFileInViewerApp(fileName: string): Promise<void> {
   await startActivityAsync('android.intent.action.VIEW', {
     data: getOfferFile(fileName).contentUri,

@@ -12,7 +12,6 @@ export const phoneShareSheet: ShareSheet = {
 
   async shareJsonFile(fileName, text) {
     const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
