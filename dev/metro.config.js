@@ -3,5 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+// The browser's QR decoder is a WebAssembly file.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

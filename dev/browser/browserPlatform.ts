@@ -7,6 +7,9 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileCache, browserPdfViewer } from './browserFileCache';
 import { browserFilePicker, browserShareSheet } from './browserFileTransfer';
 import { browserNetworkStatus } from './browserNetworkStatus';
+import { configureLocalQrDecoder } from './localQrDecoder';
+
+configureLocalQrDecoder();
 
 const config = createDevConfig(window.location.hostname);
 const url = new URL(window.location.href);
