@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { SailingDetails } from '../../core/api/types';
+import { formatDateRange } from '../../core/dates/formatDate';
+import type { Certificate } from '../../features/certificates/domain/certificate';
+import { getArrivalDate } from '../../features/cruises/domain/cruiseDates';
+import { formatSailingTitle } from '../../features/sailings/domain/sailingLabels';
+import { RegionThumbnail } from '../art/RegionArt';
+import { Tile } from '../display/Tile';
+import { ListCard } from '../layout/Card';
+import { ListRow } from '../layout/ListRow';
+import { useBookingActions } from './useBookingActions';
+
+interface BookedSailingCardProps {
+  certificate: Certificate;
+  sailing: SailingDetails;
+  bundleCode: string | undefined;
+}
+
+export function BookedSailingCard({
+  certificate,
+  sailing,
+  bundleCode,
+}: BookedSailingCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { canAddCruise, addCruise } = useBookingActions(certificate);
+  return (
+    <ListCard>
+      <ListRow
+        title={formatSailingTitle(sailing)}
+        subtitle={`${sailing.ship} · ${formatDateRange(sailing.sailDate, getArrivalDate(sailing))}`}
+        leading={<RegionThumbnail region={sailing.region} size={42} />}
+        onPress={() => navigation.navigate('SailingDetail', { sailing, bundleCode })}
+      />
+      {canAddCruise(sailing) && (
+        <ListRow
+          title="Add to my cruises"
+          subtitle="Preview its tiers and log it onboard"
+          leading={<Tile icon="add-circle" />}
+          trailing={null}
+          onPress={() => void addCruise(sailing)}
+        />
+      )}
+    </ListCard>
+  );
+}
