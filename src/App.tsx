@@ -14,6 +14,7 @@ import {
   usePlayerData,
   usePlayerState,
 } from './features/player/application/PlayerProvider';
+import { ReminderProvider } from './features/reminders/application/ReminderProvider';
 import { AppShell } from './navigation/AppShell';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { FONT_ASSETS } from './theme/typography';
@@ -26,7 +27,9 @@ export function App({ services }: { services: Services }): ReactNode {
           <CurrentTimeProvider>
             <PlayerProvider>
               <CatalogProvider>
-                <StartupGate />
+                <ReminderProvider>
+                  <StartupGate />
+                </ReminderProvider>
               </CatalogProvider>
             </PlayerProvider>
           </CurrentTimeProvider>

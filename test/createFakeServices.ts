@@ -6,6 +6,7 @@ import { FakeClock } from './fakes/FakeClock';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeFileCache } from './fakes/FakeFileCache';
 import { FakeNetworkStatus } from './fakes/FakeNetworkStatus';
+import { FakeNotifier } from './fakes/FakeNotifier';
 import { FakeStorage } from './fakes/FakeStorage';
 
 /** `serverUrl` is a `FakeApiServer`'s. Without it, every request fails before it is sent. */
@@ -18,6 +19,7 @@ export function createFakeServices({ serverUrl = undefined, now = NOW } = {}) {
     storage: new FakeStorage(),
     fileCache: new FakeFileCache(clock),
     networkStatus: new FakeNetworkStatus(),
+    notifier: new FakeNotifier(clock),
     shareSheet: { shareMessage: jest.fn(async () => {}), shareJsonFile: jest.fn(async () => {}) },
     filePicker: { pickFile: jest.fn(async () => null) },
     pdfViewer: { kind: 'external', openFile: jest.fn(async () => {}) },

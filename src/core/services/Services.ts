@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { AppConfig } from '../config/appConfig';
+import type { Notifier } from './Notifier';
 
 export interface Clock {
   getNow(): Date;
@@ -77,6 +78,7 @@ export interface Services {
   storage: KeyValueStorage;
   fileCache: FileCache;
   networkStatus: NetworkStatus;
+  notifier: Notifier;
   shareSheet: ShareSheet;
   filePicker: FilePicker;
   pdfViewer: PdfViewer;

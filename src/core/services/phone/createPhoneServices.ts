@@ -8,6 +8,7 @@ import { PhoneDateTimePicker } from './PhoneDateTimePicker';
 import { phoneFileCache } from './phoneFileCache';
 import { phoneFilePicker } from './phoneFilePicker';
 import { createPhoneNetworkStatus } from './phoneNetworkStatus';
+import { createPhoneNotifier } from './phoneNotifier';
 import { phonePdfViewer } from './phonePdfViewer';
 import { phoneShareSheet } from './phoneShareSheet';
 
@@ -19,6 +20,7 @@ export function createPhoneServices(config: AppConfig): Services {
     storage: AsyncStorage,
     fileCache: phoneFileCache,
     networkStatus: createPhoneNetworkStatus(),
+    notifier: createPhoneNotifier(),
     shareSheet: phoneShareSheet,
     filePicker: phoneFilePicker,
     pdfViewer: phonePdfViewer,
