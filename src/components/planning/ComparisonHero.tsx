@@ -29,7 +29,7 @@ export function ComparisonHero({ pair, points, onChooseTier }: ComparisonHeroPro
       progressText={formatTierProgress(progress)}
       thresholdText={formatInteger(higherTier.minPoints)}
     >
-      <Row>
+      <Row style={styles.tiers}>
         <View accessible style={styles.column}>
           <TierColumn label="You have" name={currentTier?.name ?? NO_TIER_NAME} points={points} />
         </View>
@@ -66,6 +66,7 @@ function TierColumn(props: { label: string; name: string; points: number }): Rea
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  tiers: { paddingBottom: spacing.screen },
   column: { flex: 1, gap: 2, paddingVertical: spacing.lg },
   picker: {
     paddingHorizontal: spacing.lg,

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { formatDateRange } from '../../core/dates/formatDate';
 import type { Cruise } from '../../features/cruises/domain/cruise';
-import { getArrivalDate } from '../../features/cruises/domain/cruiseDates';
+import { formatCruiseDates } from '../../features/cruises/domain/cruiseLabels';
 import { formatGoalName } from '../../features/planning/domain/goalLabels';
 import { useIsSharedPhone } from '../../features/player/application/useHolderNames';
 import { formatHolderName } from '../../features/player/domain/holder';
@@ -29,7 +28,7 @@ export function GoalCruiseSheet({ cruises, onSelect, onClose }: GoalCruiseSheetP
             title={cruise.shipName}
             subtitle={[
               isSharedPhone && formatHolderName(cruise.holderName),
-              formatDateRange(cruise.sailDate, getArrivalDate(cruise)),
+              formatCruiseDates(cruise),
               cruise.goal && `Goal: ${formatGoalName(cruise.goal.target)}`,
             ]
               .filter(Boolean)

@@ -8,7 +8,7 @@ import {
   isTierGoal,
   type GoalSource,
 } from '../../features/planning/domain/goalResolution';
-import { listTiersAscending } from '../../features/planning/domain/listing';
+import { listTiersAscending } from '../../features/planning/domain/tierOutcome';
 import { formatSlotsWager } from '../../features/planning/domain/wager';
 import { GoalPickerSheet, type GoalOption } from './GoalPickerSheet';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../core/dates/CurrentTimeProvider';
 import { formatDate } from '../../core/dates/formatDate';
-import { formatListing, NO_TIER_NAME } from '../../features/planning/domain/comparisonLabels';
-import type { Listing } from '../../features/planning/domain/listing';
+import { formatOutcome, NO_TIER_NAME } from '../../features/planning/domain/comparisonLabels';
+import type { TierOutcome } from '../../features/planning/domain/tierOutcome';
 import { compareSailings, type TierPair } from '../../features/planning/domain/tierComparison';
 import { usePlayerData } from '../../features/player/application/PlayerProvider';
 import { spacing } from '../../theme/metrics';
@@ -32,7 +32,7 @@ export function SavedEffectSection({ pair }: { pair: TierPair }): ReactNode {
             subtitle="Save a sailing to see here what each tier books on it."
           />
         )}
-        {comparisons.map(({ sailing, currentListing, higherListing, effect }) => (
+        {comparisons.map(({ sailing, currentOutcome, higherOutcome, effect }) => (
           <View key={sailing.id} accessible>
             <ListRow
               leading={<RegionThumbnail region={sailing.region} size={42} />}
@@ -45,11 +45,11 @@ export function SavedEffectSection({ pair }: { pair: TierPair }): ReactNode {
               </Row>
               {effect !== 'notOffered' && (
                 <>
-                  <ListingLine
+                  <OutcomeLine
                     name={pair.currentTier?.name ?? NO_TIER_NAME}
-                    listing={currentListing}
+                    outcome={currentOutcome}
                   />
-                  <ListingLine name={pair.higherTier.name} listing={higherListing} />
+                  <OutcomeLine name={pair.higherTier.name} outcome={higherOutcome} />
                 </>
               )}
             </View>
@@ -60,14 +60,14 @@ export function SavedEffectSection({ pair }: { pair: TierPair }): ReactNode {
   );
 }
 
-function ListingLine({ name, listing }: { name: string; listing: Listing }): ReactNode {
+function OutcomeLine({ name, outcome }: { name: string; outcome: TierOutcome }): ReactNode {
   return (
     <Row style={styles.line}>
       <AppText variant="captionBold" style={styles.tierName}>
         {name}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {formatListing(listing)}
+        {formatOutcome(outcome)}
       </AppText>
     </Row>
   );

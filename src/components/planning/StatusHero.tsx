@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatDate } from '../../core/dates/formatDate';
 import { formatInteger } from '../../core/format/formatNumber';
 import type { AnnualStatus } from '../../features/planning/domain/annualStatus';
 import {
   formatStatusProgress,
   formatStatusValidity,
 } from '../../features/planning/domain/statusLabels';
+import { spacing } from '../../theme/metrics';
+import { HeroPoints } from '../cruises/HeroPoints';
 import { AppText } from '../display/AppText';
 import { Pill } from '../display/Pill';
 import { Row } from '../layout/Row';
@@ -20,22 +23,19 @@ export function StatusHero({ status }: { status: AnnualStatus }): ReactNode {
       progressText={formatStatusProgress(status)}
       thresholdText={nextLevel && formatInteger(nextLevel.minPoints)}
     >
-      <Row isWrapping>
+      <Row isWrapping style={styles.badges}>
         <Pill tone="solid" icon="star" label={`${heldLevel.name} status`} />
         <AppText variant="caption" color="onDark">
           {formatStatusValidity(status)}
         </AppText>
       </Row>
-      <Row accessible isWrapping style={styles.points}>
-        <AppText variant="display" color="onDark">
-          {formatInteger(currentYear.totalPoints)}
+      <HeroPoints points={currentYear.totalPoints}>
+        <AppText variant="caption" color="onDarkSecondary">
+          {`Since ${formatDate(currentYear.startDate)}`}
         </AppText>
-        <AppText variant="rowTitle" color="onDarkSecondary">
-          points this year
-        </AppText>
-      </Row>
+      </HeroPoints>
     </HeroCard>
   );
 }
 
-const styles = StyleSheet.create({ points: { alignItems: 'baseline', rowGap: 0 } });
+const styles = StyleSheet.create({ badges: { zIndex: 1, marginBottom: spacing.sm } });

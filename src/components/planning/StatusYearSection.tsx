@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { formatDateRange } from '../../core/dates/formatDate';
 import { formatCount, formatInteger } from '../../core/format/formatNumber';
-import { getArrivalDate } from '../../features/cruises/domain/cruiseDates';
+import { formatCruiseDates } from '../../features/cruises/domain/cruiseLabels';
 import type { YearSummary } from '../../features/planning/domain/annualStatus';
 import type { HolderName } from '../../features/player/domain/holder';
 import { RegionThumbnail } from '../art/RegionArt';
@@ -39,10 +39,7 @@ export function StatusYearSection({ title, year, holderName }: StatusYearSection
             key={cruise.id}
             leading={<RegionThumbnail region={cruise.region} size={42} />}
             title={cruise.shipName}
-            subtitle={
-              formatDateRange(cruise.sailDate, getArrivalDate(cruise)) +
-              (isSplit ? ' · Split at the reset' : '')
-            }
+            subtitle={formatCruiseDates(cruise) + (isSplit ? ' · Split at the reset' : '')}
             trailing={<TrailingPoints points={points} />}
             onPress={() => navigation.navigate('CruiseDetail', { cruiseId: cruise.id })}
           />

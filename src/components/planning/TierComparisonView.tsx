@@ -4,6 +4,7 @@ import { useToday } from '../../core/dates/CurrentTimeProvider';
 import { formatCount } from '../../core/format/formatNumber';
 import type { Cruise } from '../../features/cruises/domain/cruise';
 import type { Bundle } from '../../features/offers/domain/bundle';
+import { formatTierCabins } from '../../features/offers/domain/offerLabels';
 import {
   compareTiers,
   listHigherTiers,
@@ -72,7 +73,7 @@ export function TierComparisonView({ cruise, bundle, points }: TierComparisonVie
           options={listHigherTiers(bundle, points).map((tier) => ({
             value: tier.code,
             title: `${tier.name} · ${formatCount(tier.minPoints, 'point')}`,
-            subtitle: tier.cabinTypes.join(', '),
+            subtitle: formatTierCabins(tier),
           }))}
           value={higherTier.code}
           onSelect={setChosenTierCode}

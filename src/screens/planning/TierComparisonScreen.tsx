@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { MissingCruiseState } from '../../components/cruises/MissingCruiseState';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/navigation/StackHeader';
 import { SavedCopyBanner } from '../../components/offers/SavedCopyBanner';
@@ -21,14 +22,16 @@ export function TierComparisonScreen({ route }: StackScreenProps<'TierComparison
 
   return (
     <Screen header={<StackHeader title="Compare Tiers" subtitle={subtitle} />}>
-      {cruise && source ? (
+      {!cruise && <MissingCruiseState />}
+      {cruise && !source && (
+        <ChartFallback cruiseChart={cruiseChart} skeleton={<PlanningSkeleton />} />
+      )}
+      {cruise && source && (
         <>
           <SavedCopyBanner resource={cruiseChart.bundle} />
           <PreviewNote chart={source.chart} isPreview={source.isPreview} />
           <TierComparisonView cruise={cruise} bundle={source.bundle} points={points} />
         </>
-      ) : (
-        <ChartFallback cruiseChart={cruiseChart} skeleton={<PlanningSkeleton />} />
       )}
     </Screen>
   );

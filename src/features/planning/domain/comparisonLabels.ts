@@ -1,16 +1,16 @@
 import { formatCount, formatInteger, formatUsd } from '../../../core/format/formatNumber';
 import { formatRewardTerms, formatRewardTitle } from '../../sailings/domain/rewardLabels';
-import { isReward, type Listing } from './listing';
+import { isReward, type TierOutcome } from './tierOutcome';
 import type { ListSummary, TierComparison } from './tierComparison';
 
 export const NO_TIER_NAME = 'No tier yet';
 
 /** "Balcony · 2 fares · $100 free play", or why there is no reward. */
-export function formatListing(listing: Listing): string {
-  if (isReward(listing)) {
-    return `${formatRewardTitle(listing)} · ${formatRewardTerms(listing)}`;
+export function formatOutcome(outcome: TierOutcome): string {
+  if (isReward(outcome)) {
+    return `${formatRewardTitle(outcome)} · ${formatRewardTerms(outcome)}`;
   }
-  return listing === 'notOffered' ? 'Not offered' : 'List not available';
+  return outcome === 'notOffered' ? 'Not offered' : 'List not available';
 }
 
 /** "$100", "$50–$100" or "None" */

@@ -10,7 +10,13 @@ import type { Bundle } from '../../offers/domain/bundle';
 import { getCabinRank } from '../../offers/domain/cabin';
 import { getTierProgress } from '../../offers/domain/tierProgress';
 import type { CabinTarget, Goal, GoalResolution, GoalTarget, GoalTier } from './goal';
-import { getListing, isCabinReward, listTiersAscending, type Listing } from './listing';
+import {
+  getTierOutcome,
+  isCabinReward,
+  isReward,
+  listTiersAscending,
+  type TierOutcome,
+} from './tierOutcome';
 
 /** The chart that a cruise uses, with its lists. */
 export interface GoalSource {
@@ -26,25 +32,25 @@ function toGoalTier({ code, name, minPoints }: Tier): GoalTier {
 }
 
 /** A cabin type without a rank is met only by the same type. */
-function isCabinBooked(listing: Listing, cabinType: string): boolean {
-  if (!isCabinReward(listing)) {
+function isCabinBooked(outcome: TierOutcome, cabinType: string): boolean {
+  if (!isReward(outcome) || !isCabinReward(outcome)) {
     return false;
   }
   const targetRank = getCabinRank(cabinType);
   return targetRank === 0
-    ? listing.cabinType === cabinType
-    : getCabinRank(listing.cabinType) >= targetRank;
+    ? outcome.cabinType === cabinType
+    : getCabinRank(outcome.cabinType) >= targetRank;
 }
 
 function matchCabin({ sailing, cabinType }: CabinTarget, bundle: Bundle): TierMatch {
   let hasIncompleteLists = false;
   for (const tier of listTiersAscending(bundle)) {
-    const listing = getListing(bundle, tier, sailing.id);
-    if (isCabinReward(listing) && isCabinBooked(listing, cabinType)) {
-      const reward = { cabinType: listing.cabinType, coveredGuestCount: listing.coveredGuestCount };
+    const outcome = getTierOutcome(bundle, tier, sailing.id);
+    if (isReward(outcome) && isCabinBooked(outcome, cabinType)) {
+      const reward = { cabinType: outcome.cabinType, coveredGuestCount: outcome.coveredGuestCount };
       return { tier: toGoalTier(tier), reward, hasIncompleteLists };
     }
-    hasIncompleteLists ||= listing === 'unknown';
+    hasIncompleteLists ||= outcome === 'unknown';
   }
   return { tier: null, reward: null, hasIncompleteLists };
 }
@@ -111,8 +117,8 @@ export function findTierWithoutGoalCabin(
   if (!currentTier || currentTier.minPoints <= goalTier.minPoints) {
     return null;
   }
-  const listing = getListing(bundle, currentTier, target.sailing.id);
-  return listing === 'unknown' || isCabinBooked(listing, target.cabinType) ? null : currentTier;
+  const outcome = getTierOutcome(bundle, currentTier, target.sailing.id);
+  return outcome === 'unknown' || isCabinBooked(outcome, target.cabinType) ? null : currentTier;
 }
 
 /** A certificate can book only a sailing that leaves after the cruise that earns it. */

@@ -2,7 +2,7 @@ import type { Reward, Tier } from '../../../core/api/types';
 import { isListComplete, type Bundle } from '../../offers/domain/bundle';
 
 /** What a tier's list says about one sailing. Only a complete list proves `notOffered`. */
-export type Listing = Reward | 'notOffered' | 'unknown';
+export type TierOutcome = Reward | 'notOffered' | 'unknown';
 
 /** A null tier, below the lowest threshold, offers nothing. */
 export function isTierListComplete(bundle: Bundle, tier: Tier | null): boolean {
@@ -13,18 +13,18 @@ export function isTierListComplete(bundle: Bundle, tier: Tier | null): boolean {
   return offer !== undefined && isListComplete(offer);
 }
 
-export function getListing(bundle: Bundle, tier: Tier | null, sailingId: string): Listing {
+export function getTierOutcome(bundle: Bundle, tier: Tier | null, sailingId: string): TierOutcome {
   const reward = tier && bundle.offersByCode.get(tier.offerCode)?.rewardsBySailingId.get(sailingId);
   return reward ?? (isTierListComplete(bundle, tier) ? 'notOffered' : 'unknown');
 }
 
-export function isReward(listing: Listing): listing is Reward {
-  return typeof listing === 'object';
+export function isReward(outcome: TierOutcome): outcome is Reward {
+  return typeof outcome === 'object';
 }
 
 /** False for money off, which names a cabin but pays for none. */
-export function isCabinReward(listing: Listing): listing is Reward {
-  return isReward(listing) && listing.coveredGuestCount > 0;
+export function isCabinReward(reward: Reward): boolean {
+  return reward.coveredGuestCount > 0;
 }
 
 export function listTiersAscending(bundle: Bundle): Tier[] {
