@@ -23,7 +23,7 @@ export type StackParamList = {
   TierChart: { cruiseId?: string; scannedChartCode?: string };
   /** Compares the cruise's current tier with a higher one. */
   TierComparison: { cruiseId: string };
-  AnnualStatus: undefined;
+  AnnualStatus: { holderName: string | null } | undefined;
   ScanQr: { cruiseId?: string } | undefined;
   /** Without `cruiseId`, lists all certificates. */
   Certificates: { cruiseId?: string } | undefined;

@@ -15,6 +15,10 @@ import { Chip } from '../inputs/Chip';
 import { Row } from '../layout/Row';
 import { ChartPickerSheet } from '../offers/ChartPickerSheet';
 import { TierChartLayout } from './TierChartLayout';
+import { useToday } from '../../core/dates/CurrentTimeProvider';
+import { getCruiseStatus } from '../../features/cruises/domain/cruiseDates';
+import { useGoalTier } from '../../features/planning/application/useGoalTier';
+import { GoalSheet } from '../planning/GoalSheet';
 
 const AUTOMATIC_OPTION = { title: 'Automatic', subtitle: 'By your sail date and number of nights' };
 
@@ -23,6 +27,8 @@ export function CruiseTierChart({ cruise }: { cruise: Cruise }): ReactNode {
   const { bundle, chart, isPreview, isUnpublished } = useCruiseChart(cruise);
   const points = getPoints(useCruiseLogs(cruise.id));
   const hasCharts = Boolean(useChartList().data?.length);
+  const goalTier = useGoalTier(cruise);
+  const isPast = getCruiseStatus(cruise, useToday()) === 'past';
   const chooseChart = useChooseCruiseChart();
   const [openSheet, setOpenSheet] = useState<'chart' | 'goal' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -46,6 +52,7 @@ export function CruiseTierChart({ cruise }: { cruise: Cruise }): ReactNode {
       bundle={bundle}
       cruiseId={cruise.id}
       points={points}
+      goalTierCode={goalTier?.code}
       emptyState={isUnpublished ? unpublishedState : undefined}
     >
       {chart && isPreview && (
@@ -64,8 +71,16 @@ export function CruiseTierChart({ cruise }: { cruise: Cruise }): ReactNode {
             isSelected={cruise.chosenChart !== null}
             onPress={() => setOpenSheet('chart')}
           />
+          {chart && !isPast && (
+            <Chip
+              icon="flag-outline"
+              label={cruise.goal ? 'Change goal' : 'Set a goal'}
+              onPress={() => setOpenSheet('goal')}
+            />
+          )}
         </Row>
       )}
+      {openSheet === 'goal' && <GoalSheet cruise={cruise} onClose={closeSheet} />}
       {openSheet === 'chart' && (
         <ChartPickerSheet
           selectedCode={cruise.chosenChart && (chart?.code ?? null)}

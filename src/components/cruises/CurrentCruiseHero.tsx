@@ -19,6 +19,7 @@ import { Row } from '../layout/Row';
 import { HeroPoints } from './HeroPoints';
 import { HeroProgress } from './HeroProgress';
 import { SunsetCard } from './SunsetCard';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 
 export function CurrentCruiseHero({
   cruise,
@@ -33,7 +34,9 @@ export function CurrentCruiseHero({
   const holderLabel = useHolderLabel(cruise.holderName);
   const currentTier =
     cruiseChart.chart && getTierProgress(cruiseChart.chart.tiers, points).currentTier;
-  const statusText = `Onboard · ${formatCruiseTiming(cruise, now)}`;
+  const isNarrowWindow = useIsNarrowWindow();
+  const timing = formatCruiseTiming(cruise, now);
+  const statusText = `Onboard · ${timing}`;
   const subtitle = [formatCruiseDates(cruise), holderLabel].filter(Boolean).join(' · ');
 
   return (
@@ -52,7 +55,11 @@ export function CurrentCruiseHero({
           onPress={() => navigation.navigate('CruiseDetail', { cruiseId: cruise.id })}
         >
           <Row isSpaceBetween isWrapping style={styles.aboveArt}>
-            <Pill tone="onDark" label={statusText} dotColor={heroColors.onboardDot} />
+            <Pill
+              tone="onDark"
+              label={isNarrowWindow ? timing : statusText}
+              dotColor={heroColors.onboardDot}
+            />
             {currentTier && <Pill tone="solid" icon="ribbon" label={currentTier.name} />}
           </Row>
           <View style={[styles.aboveArt, styles.titles]}>

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ShipAndSun, Stars } from '../art/SunsetArt';
 import { EmptyState } from '../feedback/EmptyState';
 import { Button } from '../inputs/Button';
 import { SunsetCard } from './SunsetCard';
+import { useIsShortWindow } from '../layout/useWindowSizeClass';
 
 export function FirstCruisePrompt(): ReactNode {
   const navigation = useNavigation();
-  const isShortWindow = useWindowDimensions().height < 700;
+  const isShortWindow = useIsShortWindow();
   return (
     <>
       <SunsetCard

@@ -1,14 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatInteger } from '../../core/format/formatNumber';
 import { spacing } from '../../theme/metrics';
 import { ShipAndSun } from '../art/SunsetArt';
 import { AppText } from '../display/AppText';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 
 /** The points beside the sun. The sun moves to its own line when the text needs the width. */
 export function HeroPoints({ points, children }: PropsWithChildren<{ points: number }>): ReactNode {
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
@@ -23,7 +24,7 @@ export function HeroPoints({ points, children }: PropsWithChildren<{ points: num
         {children}
       </View>
       <View style={styles.art}>
-        <ShipAndSun width={width < 360 ? 70 : 100} />
+        <ShipAndSun width={isNarrowWindow ? 70 : 100} />
       </View>
     </View>
   );

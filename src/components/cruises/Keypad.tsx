@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeProvider';
@@ -9,6 +9,7 @@ import { Icon } from '../display/Icon';
 import { playSelectionHaptic } from '../feedback/haptics';
 import { ScalePressable } from '../inputs/ScalePressable';
 import { Row } from '../layout/Row';
+import { useIsShortWindow } from '../layout/useWindowSizeClass';
 
 const DIGIT_ROWS = [
   [1, 2, 3],
@@ -22,7 +23,7 @@ function Key({
   children,
 }: PropsWithChildren<{ label: string; onPress: () => void }>): ReactNode {
   const styles = useStyles();
-  const height = useWindowDimensions().height < 700 ? sizes.touchTarget : sizes.button;
+  const height = useIsShortWindow() ? sizes.touchTarget : sizes.button;
   const pressKey = (): void => {
     playSelectionHaptic();
     onPress();

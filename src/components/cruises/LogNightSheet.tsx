@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDate } from '../../core/dates/calendarDate';
 import { useNow } from '../../core/dates/CurrentTimeProvider';
@@ -23,6 +23,7 @@ import { Keypad } from './Keypad';
 import { LogEffectSummary } from './LogEffectSummary';
 import { NightPicker } from './NightPicker';
 import { useNightLogActions } from './useNightLogActions';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 
 interface LogNightSheetProps {
   cruise: Cruise;
@@ -32,7 +33,7 @@ interface LogNightSheetProps {
 
 export function LogNightSheet({ cruise, initialDate, onClose }: LogNightSheetProps): ReactNode {
   const now = useNow();
-  const isNarrowWindow = useWindowDimensions().width < 360;
+  const isNarrowWindow = useIsNarrowWindow();
   const holderLabel = useHolderLabel(cruise.holderName);
   const cruiseLogs = useCruiseLogs(cruise.id);
   const { chart, isPreview } = useCruiseChart(cruise);

@@ -6,6 +6,7 @@ import { spacing } from '../../theme/metrics';
 import { AppText } from '../display/AppText';
 import { IconButton } from '../inputs/IconButton';
 import { Row } from '../layout/Row';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 
 interface StackHeaderProps {
   title: string;
@@ -16,6 +17,7 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, subtitle, actions }: StackHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Row style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
@@ -26,6 +28,7 @@ export function StackHeader({ title, subtitle, actions }: StackHeaderProps): Rea
         {subtitle ? (
           <AppText
             variant="caption"
+            style={isNarrowWindow && styles.narrowSubtitle}
             color="textSecondary"
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}
@@ -41,5 +44,6 @@ export function StackHeader({ title, subtitle, actions }: StackHeaderProps): Rea
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  narrowSubtitle: { fontSize: 12, lineHeight: 16, letterSpacing: -0.2 },
   titles: { flex: 1, paddingLeft: 4 },
 });

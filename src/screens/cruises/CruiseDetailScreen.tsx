@@ -22,6 +22,10 @@ import { buildPointsSeries } from '../../features/cruises/domain/pointsSeries';
 import { getTierProgress } from '../../features/offers/domain/tierProgress';
 import { useHolderLabel } from '../../features/player/application/useHolderNames';
 import type { StackScreenProps } from '../../navigation/routes';
+import { ListCard } from '../../components/layout/Card';
+import { GoalCard } from '../../components/planning/GoalCard';
+import { NextTierRow } from '../../components/planning/NextTierRow';
+import { useGoalTier } from '../../features/planning/application/useGoalTier';
 
 const EMPTY_LOG_MESSAGES = {
   upcoming: 'Once you sail, log the total that the machine shows each night.',
@@ -47,12 +51,14 @@ function CruiseDetail({ cruise }: { cruise: Cruise }): ReactNode {
   const holderLabel = useHolderLabel(cruise.holderName);
   const cruiseLogs = useCruiseLogs(cruise.id);
   const cruiseChart = useCruiseChart(cruise);
+  const goalTier = useGoalTier(cruise);
   useStoreCruiseRegion(cruise, cruiseChart.bundle.data);
 
   const points = getPoints(cruiseLogs);
   const series = buildPointsSeries(cruise, cruiseLogs);
   const { currentTier, nextTier } = getTierProgress(cruiseChart.chart?.tiers ?? [], points);
   const thresholds: Threshold[] = [
+    ...(goalTier ? [{ label: 'Goal', points: goalTier.minPoints, isGoal: true }] : []),
     ...[nextTier, currentTier].flatMap((tier) =>
       tier ? { label: tier.name, points: tier.minPoints } : [],
     ),
@@ -81,6 +87,12 @@ function CruiseDetail({ cruise }: { cruise: Cruise }): ReactNode {
         <SavedCopyBanner resource={cruiseChart.bundle} />
         <CruiseDetailHero points={points} cruiseChart={cruiseChart} />
         <CruiseActions cruise={cruise} />
+        <GoalCard cruise={cruise} />
+        {nextTier && status !== 'past' && (
+          <ListCard>
+            <NextTierRow cruise={cruise} />
+          </ListCard>
+        )}
         <PointsChart nights={cruise.nights} series={series} thresholds={thresholds} />
       </NightLogList>
     </Screen>

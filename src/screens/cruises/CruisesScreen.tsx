@@ -9,6 +9,8 @@ import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/navigation/TabHeader';
 import { NotAffiliatedNotice } from '../../components/settings/NotAffiliatedNotice';
 import { usePlayerData } from '../../features/player/application/PlayerProvider';
+import { CertificateSection } from '../../components/certificates/CertificateSection';
+import { AnnualStatusSection } from '../../components/planning/AnnualStatusSection';
 
 export function CruisesScreen(): ReactNode {
   const navigation = useNavigation();
@@ -17,7 +19,7 @@ export function CruisesScreen(): ReactNode {
   if (cruises.length === 0) {
     return (
       <Screen header={<TabHeader title="Cruises" />}>
-        {/*CERTS*/}
+        <CertificateSection />
         <FirstCruisePrompt />
         <NotAffiliatedNotice />
       </Screen>
@@ -33,7 +35,11 @@ export function CruisesScreen(): ReactNode {
   );
   return (
     <Screen isScrollable={false} header={<TabHeader title="Cruises" actions={scanButton} />}>
-      <CruiseList cruises={cruises} beforeUpcoming={null} beforePast={null} />
+      <CruiseList
+        cruises={cruises}
+        beforeUpcoming={<CertificateSection />}
+        beforePast={<AnnualStatusSection />}
+      />
       <FloatingActionButton
         label="Add a cruise"
         onPress={() => navigation.navigate('CruiseForm')}
