@@ -76,10 +76,20 @@ paths:
       summary: List sailings by sail date, then id. Text filters match whole values and ignore case.
       parameters:
         - { name: region, in: query, schema: { type: string, maxLength: 100 } }
-        - { name: ship, in: query, description: The ship's name., schema: { type: string, maxLength: 100 } }
+        - {
+            name: ship,
+            in: query,
+            description: The ship's name.,
+            schema: { type: string, maxLength: 100 },
+          }
         - { name: class, in: query, schema: { type: string, maxLength: 100 } }
         - { name: nights, in: query, schema: { type: integer, minimum: 1, maximum: 365 } }
-        - { name: month, in: query, description: The sail month., schema: { $ref: '#/components/schemas/Month' } }
+        - {
+            name: month,
+            in: query,
+            description: The sail month.,
+            schema: { $ref: '#/components/schemas/Month' },
+          }
         - { name: port, in: query, schema: { type: string, maxLength: 100 } }
         - name: guests
           in: query
@@ -89,8 +99,17 @@ paths:
           in: query
           description: Keeps the sailings of this offer and adds each one's `reward`.
           schema: { type: string, pattern: '^[A-Za-z0-9]{4,10}$' }
-        - { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 500, default: 50 } }
-        - { name: cursor, in: query, description: The previous page's `nextCursor`., schema: { type: string, maxLength: 200 } }
+        - {
+            name: limit,
+            in: query,
+            schema: { type: integer, minimum: 1, maximum: 500, default: 50 },
+          }
+        - {
+            name: cursor,
+            in: query,
+            description: The previous page's `nextCursor`.,
+            schema: { type: string, maxLength: 200 },
+          }
       responses:
         '200':
           description: One page of sailings.
@@ -174,7 +193,13 @@ paths:
       tags: [site]
       summary: Get the web page of a shared sailing.
       parameters:
-        - { name: id, in: path, required: true, description: The sailing's id., schema: { type: string } }
+        - {
+            name: id,
+            in: path,
+            required: true,
+            description: The sailing's id.,
+            schema: { type: string },
+          }
       responses:
         '200':
           description: The sailing's page.
@@ -196,7 +221,8 @@ paths:
           description: The association file.
           content:
             application/json:
-              schema: { type: object, required: [applinks], properties: { applinks: { type: object } } }
+              schema:
+                { type: object, required: [applinks], properties: { applinks: { type: object } } }
         default: { $ref: '#/components/responses/Problem' }
   /.well-known/assetlinks.json:
     get:
@@ -292,11 +318,16 @@ components:
       properties:
         code: { type: string, example: 02A }
         name: { type: string, example: Tier 02A }
-        rank: { type: integer, description: 1 is the lowest threshold; a higher tier has a greater rank. }
+        rank:
+          {
+            type: integer,
+            description: 1 is the lowest threshold; a higher tier has a greater rank.,
+          }
         minPoints: { type: integer }
         cabinTypes: { type: array, items: { type: string }, description: Best first. }
         offerCode: { type: string, example: 2607C02A }
-        sailingCount: { type: integer, nullable: true, description: Null until the tier's list is imported. }
+        sailingCount:
+          { type: integer, nullable: true, description: Null until the tier's list is imported. }
     OfferChart:
       type: object
       required: [code, month, series, tiers, pdfUrl]
@@ -304,11 +335,28 @@ components:
         code: { type: string }
         month: { $ref: '#/components/schemas/Month' }
         series: { type: string }
-        tiers: { type: array, items: { $ref: '#/components/schemas/Tier' }, description: From the top tier down. }
+        tiers:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/Tier' },
+            description: From the top tier down.,
+          }
         pdfUrl: { $ref: '#/components/schemas/PdfUrl' }
     Offer:
       type: object
-      required: [code, month, series, tierCode, minPoints, cabinTypes, sailingCount, pdfUrl, bundleCode, isPartial]
+      required:
+        [
+          code,
+          month,
+          series,
+          tierCode,
+          minPoints,
+          cabinTypes,
+          sailingCount,
+          pdfUrl,
+          bundleCode,
+          isPartial,
+        ]
       properties:
         code: { type: string }
         month: { type: string, nullable: true }
@@ -316,14 +364,31 @@ components:
         tierCode: { type: string, nullable: true }
         minPoints: { type: integer, nullable: true }
         cabinTypes: { type: array, items: { type: string } }
-        sailingCount: { type: integer, nullable: true, description: Null until the offer's list is imported. }
+        sailingCount:
+          { type: integer, nullable: true, description: Null until the offer's list is imported. }
         pdfUrl: { $ref: '#/components/schemas/PdfUrl' }
-        bundleCode: { type: string, description: "The code of the offer's chart if that is published, otherwise its own." }
-        isPartial: { type: boolean, description: True if the list came from a spreadsheet and may lack sailings. }
+        bundleCode:
+          {
+            type: string,
+            description: "The code of the offer's chart if that is published, otherwise its own.",
+          }
+        isPartial:
+          {
+            type: boolean,
+            description: True if the list came from a spreadsheet and may lack sailings.,
+          }
     Reward:
       type: object
       description: The terms of one offer on one sailing.
-      required: [cabinType, isGuaranteeCabin, coveredGuestCount, freePlayUsd, onboardCreditUsd, offerTypeText]
+      required:
+        [
+          cabinType,
+          isGuaranteeCabin,
+          coveredGuestCount,
+          freePlayUsd,
+          onboardCreditUsd,
+          offerTypeText,
+        ]
       properties:
         cabinType:
           type: string
@@ -336,16 +401,23 @@ components:
     SailingDetails:
       type: object
       required: [id, ship, shipClass, region, departurePort, sailDate, nights, maxGuests, itinerary]
+      # x-order makes the values that repeat together adjacent, which shrinks a compressed bundle.
       properties:
         id: { $ref: '#/components/schemas/SailingId' }
-        ship: { type: string }
-        shipClass: { type: string, description: "`Other` if the ship is unknown." }
-        region: { type: string }
-        departurePort: { type: string }
+        ship: { type: string, x-order: 1 }
+        shipClass: { type: string, description: '`Other` if the ship is unknown.', x-order: 2 }
+        region: { type: string, x-order: 5 }
+        departurePort: { type: string, x-order: 4 }
         sailDate: { $ref: '#/components/schemas/CalendarDate' }
-        nights: { type: integer }
-        maxGuests: { type: integer }
-        itinerary: { type: string, description: Without the number of nights., example: Western Caribbean }
+        nights: { type: integer, x-order: 7 }
+        maxGuests: { type: integer, x-order: 3 }
+        itinerary:
+          {
+            type: string,
+            description: Without the number of nights.,
+            example: Western Caribbean,
+            x-order: 6,
+          }
     Sailing:
       allOf:
         - $ref: '#/components/schemas/SailingDetails'
@@ -415,7 +487,8 @@ components:
         name: { type: string, example: Cruises of 6+ nights }
         minNights: { type: integer, nullable: true }
         maxNights: { type: integer, nullable: true }
-        isRegional: { type: boolean, description: A regional series is never chosen by a cruise's length. }
+        isRegional:
+          { type: boolean, description: A regional series is never chosen by a cruise's length. }
     ReservationsNumber:
       type: object
       required: [region, countryCodes, phone, hours]
@@ -453,7 +526,13 @@ components:
         checkInLeadDays: { type: integer }
         slotsWagerPerPointUsd: { type: integer }
         videoPokerWagerPerPointUsd: { type: integer }
-        statusYearStartMonth: { type: integer, minimum: 1, maximum: 12, description: The program year starts on this month's first day. }
+        statusYearStartMonth:
+          {
+            type: integer,
+            minimum: 1,
+            maximum: 12,
+            description: The program year starts on this month's first day.,
+          }
         statusLevels:
           type: array
           description: Lowest first; the first level has 0 points.

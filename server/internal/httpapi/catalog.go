@@ -58,21 +58,19 @@ func (s *server) ListSailings(w http.ResponseWriter, r *http.Request, params api
 	case errors.Is(err, snapshot.ErrInvalidCursor):
 		writeParameterProblem(w, "cursor", *params.Cursor, "expected the nextCursor of a previous page")
 	default:
-		writeResource(w, r, snapshot.NewResource(page))
+		writeResource(w, r, page)
 	}
 }
 
 func (s *server) GetSailing(w http.ResponseWriter, r *http.Request, id api.SailingID) {
-	sailing, exists := s.Catalog.GetSnapshot().FindSailing(id)
-	if !exists {
-		s.writeNotInCatalog(w, fmt.Sprintf("sailing with id %q", id))
-		return
-	}
-	writeResource(w, r, snapshot.NewResource(sailing))
+	s.writeIfFound(w, r, s.Catalog.GetSnapshot().FindSailingResource(id), fmt.Sprintf("sailing with id %q", id))
 }
 
 func (s *server) serveResource(w http.ResponseWriter, r *http.Request, uri, description string) {
-	resource := s.Catalog.GetSnapshot().FindResource(uri)
+	s.writeIfFound(w, r, s.Catalog.GetSnapshot().FindResource(uri), description)
+}
+
+func (s *server) writeIfFound(w http.ResponseWriter, r *http.Request, resource *snapshot.Resource, description string) {
 	if resource == nil {
 		s.writeNotInCatalog(w, description)
 		return

@@ -27,11 +27,12 @@ func writeResource(w http.ResponseWriter, r *http.Request, resource *snapshot.Re
 		w.WriteHeader(http.StatusNotModified)
 		return
 	}
-	body := resource.GetJSON()
+	getBody := resource.GetJSON
 	if acceptsGzip(r.Header.Get("Accept-Encoding")) {
-		body = resource.GetGzip()
+		getBody = resource.GetGzip
 		header["Content-Encoding"] = gzipEncoding
 	}
+	body := getBody()
 	header["Content-Type"] = jsonContentType
 	header["Content-Length"] = []string{strconv.Itoa(len(body))}
 	_, _ = w.Write(body)

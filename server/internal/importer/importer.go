@@ -13,8 +13,8 @@ import (
 	"tierline.app/server/internal/postgres"
 )
 
-// PDFKeyPrefix, followed by a chart's or an offer's PDFName, is the file store
-// key of its original PDF.
+// PDFKeyPrefix precedes a chart's or an offer's PDFName in the file store key
+// of its original PDF.
 const PDFKeyPrefix = "offers/"
 
 // Importer imports files. It is safe for concurrent use.

@@ -54,10 +54,7 @@ func (r Report) String() string {
 		line += fmt.Sprintf(" %s (%d added, %d updated, %d removed)",
 			strings.Join(r.Codes, ", "), r.AddedCount, r.UpdatedCount, r.RemovedCount)
 	}
-	for _, warning := range r.Warnings {
-		line += "; warning: " + warning
-	}
-	return line
+	return strings.Join(append([]string{line}, r.Warnings...), "; warning: ")
 }
 
 func (r Report) toRecord(source Source) postgres.ImportRecord {

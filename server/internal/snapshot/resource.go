@@ -5,6 +5,7 @@ import (
 	"crypto/sha256"
 	"encoding/json"
 	"fmt"
+	"io"
 	"sync"
 
 	"github.com/klauspost/compress/gzip"
@@ -19,29 +20,34 @@ type Resource struct {
 	GetETag func() string
 }
 
+// fragments are the consecutive parts of one JSON document. Hashing and
+// compressing them in turn avoids allocating the whole document.
+type fragments [][]byte
+
 // A gzip.Writer allocates about 1 MB, so writers are reused.
 var (
 	fastCompressors = newCompressorPool(gzip.BestSpeed)
 	bestCompressors = newCompressorPool(gzip.BestCompression)
 )
 
-// NewResource returns a Resource that serves one request, so it favors speed over size.
-func NewResource(value any) *Resource {
-	return newResource(func() any { return value }, fastCompressors)
-}
-
+// newCachedResource serves many requests, so it favors size over speed.
 func newCachedResource(build func() any) *Resource {
-	return newResource(build, bestCompressors)
+	return newResource(sync.OnceValue(func() fragments { return fragments{encodeJSON(build())} }), bestCompressors)
 }
 
-func newResource(build func() any, compressors *sync.Pool) *Resource {
-	getJSON := sync.OnceValue(func() []byte { return encodeJSON(build()) })
+// newTransientResource serves one request, so it favors speed over size.
+func newTransientResource(document fragments) *Resource {
+	return newResource(func() fragments { return document }, fastCompressors)
+}
+
+func newResource(getDocument func() fragments, compressors *sync.Pool) *Resource {
 	return &Resource{
-		GetJSON: getJSON,
-		GetGzip: sync.OnceValue(func() []byte { return compress(getJSON(), compressors) }),
+		GetJSON: sync.OnceValue(func() []byte { return bytes.Join(getDocument(), nil) }),
+		GetGzip: sync.OnceValue(func() []byte { return getDocument().compress(compressors) }),
 		GetETag: sync.OnceValue(func() string {
-			digest := sha256.Sum256(getJSON())
-			return fmt.Sprintf(`W/"%x"`, digest[:12])
+			digest := sha256.New()
+			getDocument().writeTo(digest)
+			return fmt.Sprintf(`W/"%.12x"`, digest.Sum(nil))
 		}),
 	}
 }
@@ -62,13 +68,19 @@ func newCompressorPool(level int) *sync.Pool {
 	}}
 }
 
-func compress(content []byte, compressors *sync.Pool) []byte {
+func (f fragments) compress(compressors *sync.Pool) []byte {
 	writer := compressors.Get().(*gzip.Writer)
 	defer compressors.Put(writer)
 	var compressed bytes.Buffer
 	writer.Reset(&compressed)
-	// Writing to a bytes.Buffer cannot fail.
-	_, _ = writer.Write(content)
+	f.writeTo(writer)
 	_ = writer.Close()
 	return compressed.Bytes()
+}
+
+// writeTo is for writers that work in memory and cannot fail.
+func (f fragments) writeTo(writer io.Writer) {
+	for _, fragment := range f {
+		_, _ = writer.Write(fragment)
+	}
 }

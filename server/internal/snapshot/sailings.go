@@ -3,6 +3,7 @@ package snapshot
 import (
 	"cmp"
 	"slices"
+	"sync"
 
 	"tierline.app/server/internal/api"
 	"tierline.app/server/internal/catalog"
@@ -13,6 +14,8 @@ type sailing struct {
 	catalog.Sailing
 	// offerCodes are sorted.
 	offerCodes []string
+	// getJSON returns the encoded api.Sailing, without a reward.
+	getJSON func() []byte
 }
 
 // unresolvedSailing collects every offer's row for one sailing id.
@@ -30,6 +33,7 @@ func (s *Snapshot) indexSailings(stored *postgres.Catalog) {
 			Sailing:    resolver.ResolveSailing(unresolved.version),
 			offerCodes: make([]string, 0, len(unresolved.listings)),
 		}
+		current.getJSON = sync.OnceValue(func() []byte { return encodeJSON(current.buildSailing()) })
 		s.sailings = append(s.sailings, current)
 		s.sailingsByID[current.ID] = current
 		for _, listing := range unresolved.listings {
@@ -73,6 +77,15 @@ func (s *Snapshot) FindSailing(id string) (found api.Sailing, exists bool) {
 		return found, false
 	}
 	return sailing.buildSailing(), true
+}
+
+// FindSailingResource returns the sailing with id as a response body, or nil.
+func (s *Snapshot) FindSailingResource(id string) *Resource {
+	sailing, exists := s.sailingsByID[id]
+	if !exists {
+		return nil
+	}
+	return newTransientResource(fragments{sailing.getJSON()})
 }
 
 func (s *sailing) buildSailing() api.Sailing {

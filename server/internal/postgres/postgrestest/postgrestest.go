@@ -47,15 +47,20 @@ func CreateEmptyDatabase(t testing.TB) string {
 	if err != nil {
 		t.Fatal(err)
 	}
-	server := Open(t, serverURL)
-	if err := server.CreateDatabase(t.Context(), name); err != nil {
-		t.Fatal(err)
-	}
-	t.Cleanup(func() {
-		if err := server.DropDatabase(context.Background(), name); err != nil {
-			t.Error(err)
+	// Each operation connects anew, because parallel tests share the server's max_connections.
+	runOnServer := func(operation func(*postgres.DB, context.Context, string) error) {
+		ctx := context.WithoutCancel(t.Context())
+		server, err := postgres.Open(ctx, serverURL)
+		if err != nil {
+			t.Fatal(err)
 		}
-	})
+		defer server.Close()
+		if err := operation(server, ctx, name); err != nil {
+			t.Fatal(err)
+		}
+	}
+	runOnServer((*postgres.DB).CreateDatabase)
+	t.Cleanup(func() { runOnServer((*postgres.DB).DropDatabase) })
 	return databaseURL
 }
 
