@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import type { ChartBundle } from '../../features/sailings/application/useChartBundle';
+import { EmptyState } from '../feedback/EmptyState';
+import { SkeletonList } from '../feedback/Skeleton';
+import { Button } from '../inputs/Button';
+import { ResourceFallback } from '../offers/ResourceFallback';
+
+interface ChartFallbackProps {
+  chartBundle: ChartBundle;
+  /** The size of the picture in each row of the skeleton. */
+  tileSize?: number;
+}
+
+/** What a screen shows while `chartBundle` has no data. */
+export function ChartFallback({ chartBundle, tileSize }: ChartFallbackProps): ReactNode {
+  const { bundle, isCatalogEmpty } = chartBundle;
+  if (isCatalogEmpty && bundle.error === null) {
+    return (
+      <EmptyState
+        icon="calendar"
+        title="No chart is published yet"
+        message="Sailings and their cabins appear here with the first chart."
+      >
+        <Button
+          label="Check again"
+          icon="refresh"
+          isLoading={bundle.isRequestPending}
+          onPress={bundle.retry}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <ResourceFallback
+      resource={bundle}
+      skeleton={<SkeletonList rowCount={6} tileSize={tileSize} />}
+    />
+  );
+}
