@@ -18,16 +18,17 @@ interface Launch {
 }
 
 async function prepareLaunch(
-  services: Services,
+  { services, createNotifier }: DevPlatform,
   { scenarioName, ...requestedConditions }: LaunchRequest,
 ): Promise<Launch> {
   const conditions = scenarioName
     ? await applyScenario(scenarioName, services, requestedConditions.clockOffsetMs)
     : requestedConditions;
+  const devServices = createDevServices(services, conditions);
   return {
     id: services.generateId(),
     conditions,
-    services: createDevServices(services, conditions),
+    services: { ...devServices, notifier: createNotifier(devServices.clock) },
   };
 }
 
@@ -43,10 +44,7 @@ export function DevApp({ platform }: { platform: DevPlatform }): ReactNode {
     };
   });
 
-  useEffect(
-    () => void prepareLaunch(platform.services, request).then(setLaunch),
-    [platform, request],
-  );
+  useEffect(() => void prepareLaunch(platform, request).then(setLaunch), [platform, request]);
 
   const relaunch = (changes: Partial<LaunchRequest>): void => {
     setLaunch(null);

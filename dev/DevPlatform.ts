@@ -1,5 +1,6 @@
 import { readAppVersion, type AppConfig } from '../src/core/config/appConfig';
-import type { Services } from '../src/core/services/Services';
+import type { Notifier } from '../src/core/services/Notifier';
+import type { Clock, Services } from '../src/core/services/Services';
 
 const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? '8080';
 
@@ -12,6 +13,8 @@ export interface LaunchOptions {
 
 export interface DevPlatform {
   services: Services;
+  /** Returns a notifier that fires by `clock`, which the dev menu can shift. */
+  createNotifier(clock: Clock): Notifier;
   launchOptions: LaunchOptions;
   isMenuVisible: boolean;
 }

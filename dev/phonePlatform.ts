@@ -4,9 +4,17 @@ import { createPhoneServices } from '../src/core/services/phone/createPhoneServi
 import { createDevConfig, type DevPlatform } from './DevPlatform';
 
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+const services = createPhoneServices(createDevConfig(hostname));
 
 export const phonePlatform: DevPlatform = {
-  services: createPhoneServices(createDevConfig(hostname)),
+  services,
+  createNotifier: (clock) => ({
+    ...services.notifier,
+    schedule: (kind, fireAt, content) => {
+      const delayMs = fireAt.getTime() - clock.getNow().getTime();
+      return services.notifier.schedule(kind, new Date(Date.now() + delayMs), content);
+    },
+  }),
   launchOptions: {},
   isMenuVisible: true,
 };

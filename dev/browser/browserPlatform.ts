@@ -7,27 +7,31 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileCache, browserPdfViewer } from './browserFileCache';
 import { browserFilePicker, browserShareSheet } from './browserFileTransfer';
 import { browserNetworkStatus } from './browserNetworkStatus';
+import { createBrowserNotifier } from './browserNotifier';
 import { configureLocalQrDecoder } from './localQrDecoder';
 
 configureLocalQrDecoder();
 
 const config = createDevConfig(window.location.hostname);
+const systemClock = { getNow: () => new Date() };
 const url = new URL(window.location.href);
 
 export const browserPlatform: DevPlatform = {
   services: {
     config,
     httpClient: createHttpClient(config.apiUrl),
-    clock: { getNow: () => new Date() },
+    clock: systemClock,
     storage: AsyncStorage,
     fileCache: browserFileCache,
     networkStatus: browserNetworkStatus,
+    notifier: createBrowserNotifier(systemClock),
     shareSheet: browserShareSheet,
     filePicker: browserFilePicker,
     pdfViewer: browserPdfViewer,
     DateTimePicker: BrowserDateTimePicker,
     generateId: randomUUID,
   },
+  createNotifier: createBrowserNotifier,
   launchOptions: {
     scenarioName: url.searchParams.get('scenario') ?? undefined,
     now: url.searchParams.get('now') ?? undefined,

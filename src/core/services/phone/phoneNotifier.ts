@@ -8,12 +8,12 @@ const CHANNEL_ID = 'reminders';
 
 /** Creates the Android channel. If it exists, it keeps the importance that the user gave it. */
 async function ensureChannel(): Promise<Notifications.NotificationChannel | null> {
-  return Platform.OS === 'android'
-    ? Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: 'Reminders',
-        importance: Notifications.AndroidImportance.HIGH,
-      })
-    : null;
+  if (Platform.OS !== 'android') {
+    return null;
+  }
+  const channel = { name: 'Reminders', importance: Notifications.AndroidImportance.HIGH };
+  // Without this channel the library uses its own, so a failure must not stop the reminders.
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, channel).catch(() => null);
 }
 
 async function getPermission(): Promise<NotificationPermission> {
