@@ -8,6 +8,7 @@ import { AppText } from '../display/AppText';
 import { Tile } from '../display/Tile';
 import { showToast } from '../feedback/Toast';
 import { Button } from '../inputs/Button';
+import { TextButton } from '../inputs/TextButton';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';
@@ -67,6 +68,7 @@ export function CameraFallback({ problem, onRetry, onSubmitText }: CameraFallbac
           </View>
         </Row>
         <Button {...actions[problem]} variant="secondary" />
+        {problem === 'notAllowed' && <TextButton {...actions.blocked} />}
       </Card>
       <Section title="Or type the code">
         <View style={styles.entry}>
