@@ -70,7 +70,10 @@ module.exports = defineConfig([
       curly: 'error',
       'import/order': [
         'error',
-        { groups: [['builtin', 'external']], 'newlines-between': 'ignore' },
+        {
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
       ],
       // TypeScript checks these, and much faster.
       'import/namespace': 'off',

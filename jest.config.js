@@ -22,4 +22,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/exportSampleBundles.js',
+  testTimeout: 60_000,
+};

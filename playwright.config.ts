@@ -18,6 +18,19 @@ function findChromium(): string {
   );
 }
 
+export const appWebServer = {
+  command: `expo export --platform web --output-dir dist dev && serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT} dev/dist`,
+  url: APP_ORIGIN,
+  env: {
+    EXPO_PUBLIC_DEV_API_PORT: API_PORT,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    NO_UPDATE_CHECK: '1',
+  },
+  reuseExistingServer: !process.env.CI,
+  timeout: 600_000,
+};
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
@@ -53,17 +66,6 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
       timeout: 600_000,
     },
-    {
-      command: `expo export --platform web --output-dir dist dev && serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT} dev/dist`,
-      url: APP_ORIGIN,
-      env: {
-        EXPO_PUBLIC_DEV_API_PORT: API_PORT,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        NO_UPDATE_CHECK: '1',
-      },
-      reuseExistingServer: !process.env.CI,
-      timeout: 600_000,
-    },
+    appWebServer,
   ],
 });

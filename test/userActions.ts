@@ -1,8 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 /** Waits for the control, then presses it. */
 export async function press(name, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  // `fireEventAsync` awaits the handler, which may itself be waiting for the answer to a dialog.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function openTab(name) {

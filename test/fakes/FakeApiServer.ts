@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readBodyText } from 'node:stream/consumers';
 
@@ -40,6 +41,10 @@ export class FakeApiServer {
     await new Promise((resolve) => this.server.close(resolve));
   }
 
+  async waitForHeldRequest() {
+    await once(this.server, 'requestHeld');
+  }
+
   releaseResponses() {
     this.fault = null;
     this.heldResponders.splice(0).forEach((sendResponse) => sendResponse());
@@ -75,6 +80,7 @@ export class FakeApiServer {
 
     if (this.fault === 'delayed') {
       this.heldResponders.push(sendResponse);
+      this.server.emit('requestHeld');
     } else if (this.fault) {
       FAULT_HANDLERS[this.fault](response, body);
     } else {
