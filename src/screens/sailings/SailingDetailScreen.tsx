@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { CallReservationsButton } from '../../components/certificates/CallReservationsButton';
 import { MarkBookedSheet } from '../../components/certificates/MarkBookedSheet';
+import { Note } from '../../components/display/Note';
 import { Banner } from '../../components/feedback/Banner';
 import { Section } from '../../components/layout/Section';
 import { SavedCopyBanner } from '../../components/offers/SavedCopyBanner';
@@ -28,8 +29,15 @@ export function SailingDetailScreen({
   navigation,
 }: StackScreenProps<'SailingDetail'>): ReactNode {
   const { sailing, cruiseId } = route.params;
-  const { certificates, coverages, selectedCoverage, selectCertificate, chartBundle, selectChart } =
-    useSailingOffers(sailing, route.params);
+  const {
+    certificates,
+    unverifiedCertificates,
+    coverages,
+    selectedCoverage,
+    selectCertificate,
+    chartBundle,
+    selectChart,
+  } = useSailingOffers(sailing, route.params);
   const { chart } = chartBundle;
   const bundle = chartBundle.bundle.data;
   const guestCount = usePlayerData((data) =>
@@ -82,6 +90,13 @@ export function SailingDetailScreen({
       {!selectedCoverage && !bookedCertificate && bundle && (
         <RequiredTierCard sailing={sailing} bundle={bundle} />
       )}
+      {bundle &&
+        unverifiedCertificates.map(({ id, offerCode }) => (
+          <Note
+            key={id}
+            text={`${offerCode} may cover this sailing too. Its full list isn’t available, so ask reservations.`}
+          />
+        ))}
       <Section
         title="Cabin by tier"
         action={chart && <ChartPicker chart={chart} onSelect={selectChart} />}

@@ -4,7 +4,7 @@ import type { SailingDetails } from '../../../core/api/types';
 import { toCalendarMonth } from '../../../core/dates/calendarDate';
 import { useToday } from '../../../core/dates/CurrentTimeProvider';
 import type { Certificate } from '../../certificates/domain/certificate';
-import { listCoverages, type Coverage } from '../domain/coverage';
+import { listCoverages, listUnverifiedCertificates, type Coverage } from '../domain/coverage';
 import { hasDeparted } from '../domain/listing';
 import { useActiveCertificates, useCertificateBundles } from './useActiveCertificates';
 import { useChartBundle, type ChartBundle } from './useChartBundle';
@@ -18,6 +18,7 @@ interface SailingOrigin {
 interface SailingOffers {
   /** The active certificates. Empty for a departed sailing, which none can book. */
   certificates: Certificate[];
+  unverifiedCertificates: Certificate[];
   coverages: Coverage[];
   selectedCoverage: Coverage | null;
   selectCertificate: (certificateId: string) => void;
@@ -30,7 +31,8 @@ export function useSailingOffers(sailing: SailingDetails, origin: SailingOrigin)
   const today = useToday();
   const activeCertificates = useActiveCertificates();
   const certificates = hasDeparted(sailing, today) ? [] : activeCertificates;
-  const coverages = listCoverages(certificates, useCertificateBundles(certificates), sailing);
+  const certificateBundles = useCertificateBundles(certificates);
+  const coverages = listCoverages(certificates, certificateBundles, sailing);
   const [certificateId, setCertificateId] = useState(origin.certificateId);
   // A player who browses a cruise's chart is planning on that chart, whatever they already hold.
   const [chosenChartCode, setChosenChartCode] = useState(
@@ -46,6 +48,7 @@ export function useSailingOffers(sailing: SailingDetails, origin: SailingOrigin)
 
   return {
     certificates,
+    unverifiedCertificates: listUnverifiedCertificates(certificates, certificateBundles, sailing),
     coverages,
     selectedCoverage,
     selectCertificate: (selectedId) => {

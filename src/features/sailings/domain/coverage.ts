@@ -1,6 +1,6 @@
 import type { Sailing, SailingDetails } from '../../../core/api/types';
 import type { Certificate } from '../../certificates/domain/certificate';
-import type { Bundle } from '../../offers/domain/bundle';
+import { isListComplete, type Bundle } from '../../offers/domain/bundle';
 import { findListings, getRewardCabinRank, listOffersAtOrBelow, type Listing } from './listing';
 
 export interface OfferAdvice {
@@ -64,6 +64,18 @@ export function listCoverages(
         compareCabins(first.listing, second.listing) ||
         first.certificate.bookBy.localeCompare(second.certificate.bookBy),
     );
+}
+
+/** The certificates that may cover the sailing, because their lists are missing or partial. */
+export function listUnverifiedCertificates(
+  activeCertificates: Certificate[],
+  bundles: Bundle[],
+  sailing: SailingDetails,
+): Certificate[] {
+  return activeCertificates.filter(({ offerCode }) => {
+    const offer = findOfferBundle(bundles, offerCode)?.offersByCode.get(offerCode);
+    return !offer || !(isListComplete(offer) || offer.rewardsBySailingId.has(sailing.id));
+  });
 }
 
 /** For a certificate whose bundle is not on the phone, the snapshot's own offer codes decide. */

@@ -1,9 +1,19 @@
 import type { Reward } from '../../../core/api/types';
 import { getCabinRank } from '../../offers/domain/cabin';
 import type { Listing } from './listing';
-import { normalizeSearchText, SAILING_FACETS, type IndexEntry } from './sailingIndex';
+import { EXACT_FACETS, normalizeSearchText, type IndexEntry } from './sailingIndex';
 
-export const FACETS = [...SAILING_FACETS, 'cabin'] as const;
+/** In the order of their chips. */
+export const FACETS = [
+  'region',
+  'ship',
+  'month',
+  'nights',
+  'guests',
+  'cabin',
+  'port',
+  'shipClass',
+] as const;
 
 export type Facet = (typeof FACETS)[number];
 
@@ -55,10 +65,13 @@ export function toggleFacetValue(
 
 function selectEntries(entries: IndexEntry[], filters: SailingFilters): IndexEntry[] {
   let selectedEntries = entries;
-  for (const facet of SAILING_FACETS.filter((name) => filters[name].length > 0)) {
+  for (const facet of EXACT_FACETS.filter((name) => filters[name].length > 0)) {
     const selectedValues = new Set(filters[facet]);
-    const isSelected = (value: string): boolean => selectedValues.has(value);
-    selectedEntries = selectedEntries.filter((entry) => entry.facetValues[facet].some(isSelected));
+    selectedEntries = selectedEntries.filter((entry) => selectedValues.has(entry[facet]));
+  }
+  if (filters.guests.length > 0) {
+    const guestCount = Math.min(...filters.guests.map(Number));
+    selectedEntries = selectedEntries.filter((entry) => entry.maxGuests >= guestCount);
   }
   for (const word of normalizeSearchText(filters.searchText).match(/\S+/g) ?? []) {
     selectedEntries = selectedEntries.filter((entry) => entry.searchText.includes(word));
@@ -87,14 +100,18 @@ export function filterSailings(entries: IndexEntry[], filters: SailingFilters): 
 }
 
 function listMatchingValues(entry: IndexEntry, filters: SailingFilters, facet: Facet): string[] {
-  if (facet !== 'cabin') {
-    const isMatch = entry.listings.some(({ reward }) => isRewardMatch(reward, filters));
-    return isMatch ? entry.facetValues[facet] : [];
+  if (facet === 'cabin') {
+    const cabinTypes = entry.listings
+      .filter(({ reward }) => reward.coveredGuestCount > 0 && isRewardMatch(reward, filters))
+      .map(({ reward }) => reward.cabinType);
+    return [...new Set(cabinTypes)];
   }
-  const cabinTypes = entry.listings
-    .filter(({ reward }) => reward.coveredGuestCount > 0 && isRewardMatch(reward, filters))
-    .map(({ reward }) => reward.cabinType);
-  return [...new Set(cabinTypes)];
+  if (!entry.listings.some(({ reward }) => isRewardMatch(reward, filters))) {
+    return [];
+  }
+  return facet === 'guests'
+    ? Array.from({ length: entry.maxGuests }, (_, index) => String(index + 1))
+    : [entry[facet]];
 }
 
 function compareFacetValues(facet: Facet, first: string, second: string): number {

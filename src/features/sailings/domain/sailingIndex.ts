@@ -9,22 +9,12 @@ import {
   type Listing,
 } from './listing';
 
-export const SAILING_FACETS = [
-  'region',
-  'ship',
-  'month',
-  'nights',
-  'guests',
-  'port',
-  'shipClass',
-] as const;
-
-export type SailingFacet = (typeof SAILING_FACETS)[number];
+/** The facets that a sailing matches with exactly one value. */
+export const EXACT_FACETS = ['region', 'ship', 'month', 'nights', 'port', 'shipClass'] as const;
 
 /** A sailing with everything that a filter reads, computed once. */
-export interface IndexEntry {
-  /** The filter values that match the sailing. Only `guests` has several. */
-  facetValues: Record<SailingFacet, string[]>;
+export interface IndexEntry extends Record<(typeof EXACT_FACETS)[number], string> {
+  maxGuests: number;
   searchText: string;
   /** A result shows the first of these that passes the cabin and fare filters. */
   listings: Listing[];
@@ -40,17 +30,15 @@ export function normalizeSearchText(text: string): string {
 }
 
 function buildEntry(sailing: SailingDetails, listings: Listing[]): IndexEntry {
-  const { region, ship, shipClass, departurePort, itinerary } = sailing;
+  const { region, ship, shipClass, departurePort, itinerary, maxGuests } = sailing;
   return {
-    facetValues: {
-      region: [region],
-      ship: [ship],
-      month: [toCalendarMonth(sailing.sailDate)],
-      nights: [String(sailing.nights)],
-      guests: Array.from({ length: sailing.maxGuests }, (_, index) => String(index + 1)),
-      port: [departurePort],
-      shipClass: [shipClass],
-    },
+    region,
+    ship,
+    month: toCalendarMonth(sailing.sailDate),
+    nights: String(sailing.nights),
+    port: departurePort,
+    shipClass,
+    maxGuests,
     searchText: normalizeSearchText(`${ship} ${departurePort} ${itinerary} ${region}`),
     listings,
   };
