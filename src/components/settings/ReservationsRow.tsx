@@ -17,7 +17,7 @@ import { Card } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 
 function formatContactDetails({ isCustom, region, hours }: ReservationsContact): string {
-  return isCustom ? 'Your own number' : [region, hours].filter(Boolean).join(' · ');
+  return isCustom ? 'Your own number' : [region, hours].filter(Boolean).join('\n');
 }
 
 export function ReservationsRow(): ReactNode {
@@ -57,7 +57,7 @@ export function ReservationsRow(): ReactNode {
         title="Reservations number"
         subtitle={
           contact
-            ? `${contact.phone}\n${formatContactDetails(contact)}`
+            ? `${contact.phone} · ${formatContactDetails(contact)}`
             : 'Connect to load it, or enter your own'
         }
         leading={<Tile icon="call" />}

@@ -25,7 +25,7 @@ function StoredOfferRow({ offer, onClear }: StoredOfferRowProps): ReactNode {
   const size = formatByteCount(file.byteCount);
   return (
     <ListRow
-      title={chart ? `${formatMonth(chart.month)} chart` : name}
+      title={chart ? formatMonth(chart.month) : name}
       subtitle={
         chart ? `${formatSeriesName(chart.series, program)} · ${size.replace(' ', '\u00a0')}` : size
       }

@@ -28,7 +28,7 @@ export function useClearStoredOffers(): (offers: StoredOffer[]) => Promise<void>
       icon: 'warning',
       tone: 'warning',
       title,
-      message: `One of your cruises or active certificates needs ${offers.length === 1 ? 'it' : 'some of these'}. You won’t have that offer at sea unless you open it again with a connection.`,
+      message: `One of your cruises or active certificates needs ${offers.length === 1 ? 'it' : 'some of these'}. If you clear an offer, it won’t work at sea until you’ve opened it again online.`,
       actions: [
         ...(unusedOffers.length > 0
           ? [{ value: unusedOffers, label: 'Clear only the others' }]

@@ -38,9 +38,11 @@ function mergeCruises(
 ): Pick<PlayerData, 'cruises' | 'nightLogs'> {
   const cruiseIdsByLogId = new Map(phone.nightLogs.map((log) => [log.id, log.cruiseId]));
   const backupCruises = deduplicateRecords('cruises', backup.cruises);
-  // A log never moves to another cruise.
-  const backupLogs = deduplicateRecords('nightLogs', backup.nightLogs).filter(
-    (log) => (cruiseIdsByLogId.get(log.id) ?? log.cruiseId) === log.cruiseId,
+  const backupLogs = deduplicateRecords('nightLogs', backup.nightLogs).map((log) =>
+    // An edited file can reuse the id of another cruise's log, which it must not replace.
+    (cruiseIdsByLogId.get(log.id) ?? log.cruiseId) === log.cruiseId
+      ? log
+      : { ...log, id: `${log.cruiseId}-${log.id}` },
   );
   const overridingCruises =
     preference === 'backup' ? listOverridingCruises(phone, backupCruises, backupLogs) : [];
