@@ -50,7 +50,7 @@ export function AdjustmentSheet({ year, holderName, onClose }: AdjustmentSheetPr
       footer={<Button label="Save" onPress={saveAdjustment} />}
     >
       <AppText color="textSecondary">
-        {`Add points from ${formatDateRange(year.startDate, year.endDate)} that aren’t in your nightly logs, so the total matches the casino’s.`}
+        {`Add the points that aren’t in your nightly logs for ${formatDateRange(year.startDate, year.endDate)}.`}
       </AppText>
       <TextField
         label="Points not logged"

@@ -33,7 +33,7 @@ export function CabinGoalSheet({
       return {
         goal,
         title: cabinType,
-        subtitle: formatResolution(goal.resolution),
+        subtitle: formatResolution(goal.target, goal.resolution),
         isChecked: getGoalCabinType(cruise.goal, sailing.id) === cabinType,
       };
     });

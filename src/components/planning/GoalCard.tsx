@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '../../core/format/formatNumber';
 import type { Cruise } from '../../features/cruises/domain/cruise';
 import { updateCruise } from '../../features/cruises/domain/cruiseUpdates';
 import { useCruisePlan } from '../../features/planning/application/useCruisePlan';
@@ -15,13 +16,14 @@ import { useUpdatePlayerData } from '../../features/player/application/PlayerPro
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../display/AppText';
 import { Note } from '../display/Note';
+import { Pill } from '../display/Pill';
 import { Tile } from '../display/Tile';
-import { Banner } from '../feedback/Banner';
 import { Button } from '../inputs/Button';
 import { IconButton } from '../inputs/IconButton';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { CabinGoalSheet } from './CabinGoalSheet';
+import { GoalChangeNotice } from './GoalChangeNotice';
 import { GoalProgress } from './GoalProgress';
 import { GoalSheet } from './GoalSheet';
 import { PreviewNote } from './PreviewNote';
@@ -36,7 +38,7 @@ function GoalCardContent({ cruise, goal }: { cruise: Cruise; goal: Goal }): Reac
   const { source, points, isPast, resolution } = useCruisePlan(cruise);
   const [sheetKind, setSheetKind] = useState<'tier' | 'cabin' | null>(null);
   const { target } = goal;
-  const change = resolution && describeGoalChange(goal.resolution, resolution);
+  const change = resolution && describeGoalChange(goal, resolution);
   const acknowledgeChange = (): void =>
     void updateData((data) =>
       updateCruise(data, cruise.id, { goal: resolution ? { target, resolution } : goal }),
@@ -61,12 +63,15 @@ function GoalCardContent({ cruise, goal }: { cruise: Cruise; goal: Goal }): Reac
           onPress={() => setSheetKind(target.kind)}
         />
       </Row>
-      {change && (
-        <Banner
-          icon="swap-horizontal"
-          {...change}
-          action={{ label: 'Got it', onPress: acknowledgeChange }}
-        />
+      {change && <GoalChangeNotice change={change} onAcknowledge={acknowledgeChange} />}
+      {resolution?.tier && resolution.reward && (
+        <Row isWrapping>
+          <Pill tone="accent" icon="ribbon" label={resolution.tier.name} />
+          {resolution.reward.cabinType !== formatGoalName(target) && (
+            <Pill tone="accent" icon="bed" label={resolution.reward.cabinType} />
+          )}
+          <Pill label={`Covers ${formatCount(resolution.reward.coveredGuestCount, 'fare')}`} />
+        </Row>
       )}
       {resolution?.tier && <GoalProgress tier={resolution.tier} points={points} isPast={isPast} />}
       {listGoalNotes({ cruise, target, resolution, source, points }).map((text) => (

@@ -10,7 +10,7 @@ import { Sheet } from '../feedback/Sheet';
 import { Button } from '../inputs/Button';
 import { ChoiceRow } from '../inputs/ChoiceRow';
 import { ListCard } from '../layout/Card';
-import { ChartFallback } from './ChartFallback';
+import { CruiseChartFallback } from './CruiseChartFallback';
 import { PreviewNote } from './PreviewNote';
 import { useSaveGoal } from './useSaveGoal';
 
@@ -76,7 +76,7 @@ export function GoalPickerSheet({
           {extraAction}
         </>
       ) : (
-        <ChartFallback cruiseChart={cruiseChart} />
+        <CruiseChartFallback cruiseChart={cruiseChart} />
       )}
     </Sheet>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { formatCount, formatInteger } from '../../core/format/formatNumber';
 import { useProgram } from '../../features/offers/application/useCatalogResources';
 import type { GoalTier } from '../../features/planning/domain/goal';
-import { formatSlotsWager } from '../../features/planning/domain/wager';
+import { formatSlotsAmount } from '../../features/planning/domain/wager';
 import { AppText } from '../display/AppText';
 import { Pill } from '../display/Pill';
 import { ProgressBar } from '../feedback/ProgressBar';
@@ -40,7 +40,7 @@ export function GoalProgress({ tier, points, isPast }: GoalProgressProps): React
       </Row>
       {!isReached && !isPast && program && (
         <AppText variant="caption" color="textSecondary">
-          {`${formatSlotsWager(remainingPoints, program)}. That is the total of your bets, not a loss.`}
+          {`That is ${formatSlotsAmount(remainingPoints, program)}: the total of your bets, not a loss.`}
         </AppText>
       )}
     </>

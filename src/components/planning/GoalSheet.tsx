@@ -1,27 +1,27 @@
 import type { ReactNode } from 'react';
 
-import { formatCount } from '../../core/format/formatNumber';
+import { formatCount, formatInteger, formatUsd } from '../../core/format/formatNumber';
 import type { Cruise } from '../../features/cruises/domain/cruise';
 import { useProgram } from '../../features/offers/application/useCatalogResources';
 import {
   createTierGoal,
   isTierGoal,
+  listGoalTiers,
   type GoalSource,
 } from '../../features/planning/domain/goalResolution';
-import { listTiersAscending } from '../../features/planning/domain/tierOutcome';
-import { formatSlotsWager } from '../../features/planning/domain/wager';
+import { getWager } from '../../features/planning/domain/wager';
 import { GoalPickerSheet, type GoalOption } from './GoalPickerSheet';
 
 /** Chooses a tier as the cruise's goal. */
 export function GoalSheet({ cruise, onClose }: { cruise: Cruise; onClose: () => void }): ReactNode {
   const program = useProgram().data;
   const listOptions = (source: GoalSource, points: number): GoalOption[] =>
-    listTiersAscending(source.bundle).map((tier) => ({
+    listGoalTiers(source.bundle, points, cruise.goal).map((tier) => ({
       goal: createTierGoal(tier, source),
       title: `${tier.name} · ${formatCount(tier.minPoints, 'point')}`,
       subtitle:
         program && tier.minPoints > points
-          ? formatSlotsWager(tier.minPoints - points, program)
+          ? `${formatInteger(tier.minPoints - points)} to go · ${formatUsd(getWager(tier.minPoints - points, program).slotsUsd)} wagered`
           : undefined,
       isChecked: isTierGoal(cruise.goal, tier.code),
     }));
@@ -30,7 +30,7 @@ export function GoalSheet({ cruise, onClose }: { cruise: Cruise; onClose: () => 
     <GoalPickerSheet
       cruise={cruise}
       title="Choose a goal"
-      introduction="Each tier shows the points left and the wager they take. A wager is the total of your bets, not a loss."
+      introduction="Wagers are estimates for slots. A wager is the total of your bets, not a loss."
       listOptions={listOptions}
       onClose={onClose}
     />

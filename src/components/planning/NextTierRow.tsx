@@ -12,16 +12,22 @@ import { ListRow } from '../layout/ListRow';
 export function NextTierRow({ cruise }: { cruise: Cruise }): ReactNode {
   const navigation = useNavigation();
   const program = useProgram().data;
-  const { source, points, isPast } = useCruisePlan(cruise);
+  const { source, points, isPast, resolution } = useCruisePlan(cruise);
   const { nextTier, pointsToNextTier } = getTierProgress(source?.chart.tiers ?? [], points);
   if (!nextTier || !program) {
     return null;
   }
+  // The goal card already shows the wager for the goal's tier.
+  const isWagerShown = !isPast && resolution?.tier?.code !== nextTier.code;
   return (
     <ListRow
-      leading={<Tile icon="git-compare" />}
+      leading={<Tile icon="swap-horizontal" />}
       title={`What ${nextTier.name} changes`}
-      subtitle={isPast ? undefined : formatSlotsWager(pointsToNextTier, program)}
+      subtitle={
+        isWagerShown
+          ? formatSlotsWager(pointsToNextTier, program)
+          : 'Sailings, cabins and free play'
+      }
       onPress={() => navigation.navigate('TierComparison', { cruiseId: cruise.id })}
     />
   );

@@ -4,18 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../core/dates/CurrentTimeProvider';
 import { formatDate } from '../../core/dates/formatDate';
 import { formatOutcome, NO_TIER_NAME } from '../../features/planning/domain/comparisonLabels';
-import type { TierOutcome } from '../../features/planning/domain/tierOutcome';
 import { compareSailings, type TierPair } from '../../features/planning/domain/tierComparison';
 import { usePlayerData } from '../../features/player/application/PlayerProvider';
 import { spacing } from '../../theme/metrics';
 import { RegionThumbnail } from '../art/RegionArt';
-import { AppText } from '../display/AppText';
 import { Pill } from '../display/Pill';
 import { Tile } from '../display/Tile';
 import { ListCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
+import { LabeledLine } from './LabeledLine';
 import { SAILING_EFFECT_STYLES } from './sailingEffects';
 
 export function SavedEffectSection({ pair }: { pair: TierPair }): ReactNode {
@@ -45,11 +44,11 @@ export function SavedEffectSection({ pair }: { pair: TierPair }): ReactNode {
               </Row>
               {effect !== 'notOffered' && (
                 <>
-                  <OutcomeLine
-                    name={pair.currentTier?.name ?? NO_TIER_NAME}
-                    outcome={currentOutcome}
+                  <LabeledLine
+                    label={pair.currentTier?.name ?? NO_TIER_NAME}
+                    text={formatOutcome(currentOutcome)}
                   />
-                  <OutcomeLine name={pair.higherTier.name} outcome={higherOutcome} />
+                  <LabeledLine label={pair.higherTier.name} text={formatOutcome(higherOutcome)} />
                 </>
               )}
             </View>
@@ -60,21 +59,6 @@ export function SavedEffectSection({ pair }: { pair: TierPair }): ReactNode {
   );
 }
 
-function OutcomeLine({ name, outcome }: { name: string; outcome: TierOutcome }): ReactNode {
-  return (
-    <Row style={styles.line}>
-      <AppText variant="captionBold" style={styles.tierName}>
-        {name}
-      </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {formatOutcome(outcome)}
-      </AppText>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   details: { gap: spacing.xs, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
-  line: { alignItems: 'flex-start' },
-  tierName: { minWidth: 46, flexShrink: 0 },
 });

@@ -4,10 +4,10 @@ import { MissingCruiseState } from '../../components/cruises/MissingCruiseState'
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/navigation/StackHeader';
 import { SavedCopyBanner } from '../../components/offers/SavedCopyBanner';
-import { ChartFallback } from '../../components/planning/ChartFallback';
+import { CruiseChartFallback } from '../../components/planning/CruiseChartFallback';
 import { PlanningSkeleton } from '../../components/planning/PlanningSkeleton';
-import { PreviewNote } from '../../components/planning/PreviewNote';
 import { TierComparisonView } from '../../components/planning/TierComparisonView';
+import { PreviewBanner } from '../../components/sailings/PreviewBanner';
 import { useCruise } from '../../features/cruises/application/useCruise';
 import { useProgram } from '../../features/offers/application/useCatalogResources';
 import { formatChartName } from '../../features/offers/domain/chartLabels';
@@ -24,12 +24,12 @@ export function TierComparisonScreen({ route }: StackScreenProps<'TierComparison
     <Screen header={<StackHeader title="Compare Tiers" subtitle={subtitle} />}>
       {!cruise && <MissingCruiseState />}
       {cruise && !source && (
-        <ChartFallback cruiseChart={cruiseChart} skeleton={<PlanningSkeleton />} />
+        <CruiseChartFallback cruiseChart={cruiseChart} skeleton={<PlanningSkeleton />} />
       )}
       {cruise && source && (
         <>
           <SavedCopyBanner resource={cruiseChart.bundle} />
-          <PreviewNote chart={source.chart} isPreview={source.isPreview} />
+          <PreviewBanner cruiseId={cruise.id} bundleCode={source.bundle.code} />
           <TierComparisonView cruise={cruise} bundle={source.bundle} points={points} />
         </>
       )}

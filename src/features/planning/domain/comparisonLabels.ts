@@ -1,7 +1,7 @@
 import { formatCount, formatInteger, formatUsd } from '../../../core/format/formatNumber';
 import { formatRewardTerms, formatRewardTitle } from '../../sailings/domain/rewardLabels';
-import { isReward, type TierOutcome } from './tierOutcome';
 import type { ListSummary, TierComparison } from './tierComparison';
+import { isReward, type TierOutcome } from './tierOutcome';
 
 export const NO_TIER_NAME = 'No tier yet';
 

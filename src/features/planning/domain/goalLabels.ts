@@ -2,38 +2,39 @@ import { formatDate, formatMonthName } from '../../../core/dates/formatDate';
 import { formatCount } from '../../../core/format/formatNumber';
 import type { Cruise } from '../../cruises/domain/cruise';
 import { formatFareNote } from '../../sailings/domain/rewardLabels';
-import type { GoalResolution, GoalTarget, GoalTier } from './goal';
+import type { Goal, GoalResolution, GoalTarget } from './goal';
 import { findTierWithoutGoalCabin, isSailingAfterCruise, type GoalSource } from './goalResolution';
 
 export function formatGoalName(target: GoalTarget): string {
   return target.kind === 'tier' ? target.tierName : target.cabinType;
 }
 
-/** "Tier 05 at 2,000 points" */
-function formatThreshold(tier: GoalTier): string {
-  return `${tier.name} at ${formatCount(tier.minPoints, 'point')}`;
-}
-
-/** "Balcony, 2 fares" */
-function formatCabinAndFares(reward: NonNullable<GoalResolution['reward']>): string {
-  return `${reward.cabinType}, ${formatCount(reward.coveredGuestCount, 'fare')}`;
-}
-
-/** "Tier 05 at 2,000 points (Balcony, 2 fares)", or why there is no tier. */
-export function formatResolution({ tier, reward, hasIncompleteLists }: GoalResolution): string {
+/** "Tier 05 · 2,000 points · 2 fares", or why there is no tier. Names only a cabin other than the target's. */
+export function formatResolution(
+  target: GoalTarget,
+  { tier, reward, hasIncompleteLists }: GoalResolution,
+): string {
   if (!tier) {
     return hasIncompleteLists ? 'List not available' : 'Not offered';
   }
-  return formatThreshold(tier) + (reward ? ` (${formatCabinAndFares(reward)})` : '');
+  return [
+    tier.name,
+    formatCount(tier.minPoints, 'point'),
+    reward && reward.cabinType !== formatGoalName(target) && reward.cabinType,
+    reward && formatCount(reward.coveredGuestCount, 'fare'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** The line below the goal's name. */
 export function formatGoalSubject(target: GoalTarget, resolution: GoalResolution | null): string {
   if (target.kind === 'cabin') {
-    const { itinerary, ship, sailDate } = target.sailing;
-    return `${itinerary} · ${ship} · ${formatDate(sailDate)}`;
+    return `${target.sailing.ship} · ${formatDate(target.sailing.sailDate)}`;
   }
-  return resolution?.tier ? formatCount(resolution.tier.minPoints, 'point') : 'No threshold known';
+  return resolution?.tier
+    ? formatCount(resolution.tier.minPoints, 'point')
+    : 'Not on this cruise’s chart';
 }
 
 function formatUnresolvedReason(target: GoalTarget, resolution: GoalResolution): string {
@@ -74,7 +75,7 @@ export function listGoalNotes({
   const { tier, hasIncompleteLists } = resolution;
   const tierWithoutCabin = source && findTierWithoutGoalCabin(target, tier, source, points);
   return [
-    `Takes ${formatResolution(resolution)}. ${formatFareNote(cruise.guests)}`,
+    formatFareNote(cruise.guests),
     hasIncompleteLists && 'A lower tier may book it too, but its list isn’t available.',
     tierWithoutCabin &&
       `Your ${tierWithoutCabin.name} doesn’t list this cabin. Check with reservations that you can use the ${tier.name} offer.`,
@@ -97,25 +98,26 @@ function formatChangeCause(previous: GoalResolution, current: GoalResolution): s
 }
 
 export interface GoalChange {
-  title: string;
-  message: string;
+  cause: string;
+  /** Null if the new chart gives the same result. */
+  previousText: string | null;
+  currentText: string;
 }
 
-/** Returns null if the chart and the result are both as the player last saw them. */
+/** Returns null if the chart and the result are both as the player last acknowledged them. */
 export function describeGoalChange(
-  previous: GoalResolution,
+  { target, resolution: previous }: Goal,
   current: GoalResolution,
 ): GoalChange | null {
-  const previousText = formatResolution(previous);
-  const currentText = formatResolution(current);
+  const previousText = formatResolution(target, previous);
+  const currentText = formatResolution(target, current);
   const isSameResult = previousText === currentText;
   if (isSameResult && previous.chart.code === current.chart.code) {
     return null;
   }
   return {
-    title: formatChangeCause(previous, current),
-    message: isSameResult
-      ? `No change to your goal: ${currentText}.`
-      : `Before: ${previousText}.\nNow: ${currentText}.`,
+    cause: formatChangeCause(previous, current),
+    previousText: isSameResult ? null : previousText,
+    currentText,
   };
 }

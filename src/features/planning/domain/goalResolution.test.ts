@@ -1,6 +1,7 @@
 import { buildBundle, buildSailing, SAILINGS } from '../../../../test/builders/catalogBuilders';
 import {
   buildCabinTarget,
+  buildGoal,
   buildGoalSource,
   buildTierTarget,
 } from '../../../../test/builders/planningBuilders';
@@ -10,6 +11,7 @@ import {
   findTierWithoutGoalCabin,
   listGoalCabinTypes,
   listGoalCruises,
+  listGoalTiers,
   resolveGoal,
 } from './goalResolution';
 
@@ -147,6 +149,16 @@ test('lists the booked and the known cabin types once each, lowest first', () =>
     'Balcony',
     'Grand Suite',
   ]);
+});
+
+test.each([
+  ['the tiers above the points', 1760, null, ['05', '03']],
+  ['a reached tier that is the goal', 1760, buildGoal(buildTierTarget('07')), ['07', '05', '03']],
+  ['the top tier once every tier is reached', 7000, null, ['03']],
+])('listGoalTiers lists %s', (_name, points, goal, expectedCodes) => {
+  expect(listGoalTiers(source.bundle, points, goal).map((tier) => tier.code)).toEqual(
+    expectedCodes,
+  );
 });
 
 describe('listGoalCruises', () => {

@@ -80,6 +80,14 @@ export function createTierGoal(tier: GoalTier, source: GoalSource): Goal {
   return createGoal({ kind: 'tier', tierCode: tier.code, tierName: tier.name }, source);
 }
 
+/** The tiers above `points` and the goal's own, lowest first. The top tier is always listed. */
+export function listGoalTiers(bundle: Bundle, points: number, goal: Goal | null): Tier[] {
+  return listTiersAscending(bundle).filter(
+    (tier, index, tiers) =>
+      tier.minPoints > points || isTierGoal(goal, tier.code) || index === tiers.length - 1,
+  );
+}
+
 export function isTierGoal(goal: Goal | null, tierCode: string): boolean {
   return goal?.target.kind === 'tier' && goal.target.tierCode === tierCode;
 }

@@ -14,8 +14,12 @@ export function getWager(points: number, program: Program): Wager {
   };
 }
 
+/** "about $1,200 through the slots" */
+export function formatSlotsAmount(points: number, program: Program): string {
+  return `about ${formatUsd(getWager(points, program).slotsUsd)} through the slots`;
+}
+
 /** "240 points is about $1,200 through the slots" */
 export function formatSlotsWager(points: number, program: Program): string {
-  const { slotsUsd } = getWager(points, program);
-  return `${formatCount(points, 'point')} is about ${formatUsd(slotsUsd)} through the slots`;
+  return `${formatCount(points, 'point')} is ${formatSlotsAmount(points, program)}`;
 }

@@ -4,13 +4,16 @@ import type { CruiseChart } from '../../features/cruises/application/useCruiseCh
 import { EmptyState } from '../feedback/EmptyState';
 import { ResourceFallback } from '../offers/ResourceFallback';
 
-interface ChartFallbackProps {
+interface CruiseChartFallbackProps {
   cruiseChart: CruiseChart;
   skeleton?: ReactNode;
 }
 
 /** What a planning view shows while the cruise has no chart. */
-export function ChartFallback({ cruiseChart, skeleton }: ChartFallbackProps): ReactNode {
+export function CruiseChartFallback({
+  cruiseChart,
+  skeleton,
+}: CruiseChartFallbackProps): ReactNode {
   return cruiseChart.isUnpublished ? (
     <EmptyState
       icon="podium"

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../display/AppText';
+import { Row } from '../layout/Row';
+
+/** One side of a two-line comparison. */
+export function LabeledLine({ label, text }: { label: string; text: string }): ReactNode {
+  return (
+    <Row style={styles.line}>
+      <AppText variant="captionBold" style={styles.label}>
+        {label}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  label: { minWidth: 48, flexShrink: 0 },
+});
