@@ -40,6 +40,12 @@ func loadDemoSettings(environ []string) (settings demoSettings, err error) {
 	return settings, nil
 }
 
+// newClock returns a running clock that starts at s.today.
+func (s demoSettings) newClock() func() time.Time {
+	offset := time.Until(s.today)
+	return func() time.Time { return time.Now().Add(offset) }
+}
+
 // importDemoCatalog imports only the missing demo files, so it never replaces
 // a real offer that has the same code.
 func importDemoCatalog(ctx context.Context, db *postgres.DB, store filestore.Store, today time.Time, logger *slog.Logger) error {

@@ -1,5 +1,6 @@
-// Command dev runs the server for development, on its own database and with a
-// fictional catalog. It accepts the server's variables, and also:
+// Command dev runs the API, the console and the worker for development, on their
+// own database and with a fictional catalog. It needs no Redis, S3 or mail
+// server. It accepts the server's other variables, and also:
 //
 //	DEMO_DATE=YYYY-MM-DD  dates the demo catalog from that day instead of today
 //	DEMO_CATALOG=false    skips the demo catalog
@@ -9,7 +10,6 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
-	"net"
 	"os"
 	"os/signal"
 	"slices"
@@ -19,9 +19,6 @@ import (
 	"tierline.app/server/internal/catalog"
 	"tierline.app/server/internal/config"
 	"tierline.app/server/internal/filestore"
-	"tierline.app/server/internal/httpapi"
-	"tierline.app/server/internal/httpserver"
-	"tierline.app/server/internal/snapshot"
 )
 
 var defaultEnviron = []string{
@@ -69,18 +66,5 @@ func run(ctx context.Context, environ []string, logger *slog.Logger) error {
 		}
 	}
 
-	watcher, err := snapshot.StartWatcher(ctx, db, settings.PublicURL, logger)
-	if err != nil {
-		return err
-	}
-	defer watcher.Stop()
-	handler, err := httpapi.NewHandler(httpapi.Options{Config: settings, DB: db, Files: files, Catalog: watcher, Logger: logger})
-	if err != nil {
-		return err
-	}
-	listener, err := net.Listen("tcp", settings.ListenAddress)
-	if err != nil {
-		return fmt.Errorf("LISTEN_ADDRESS %q: %w", settings.ListenAddress, err)
-	}
-	return httpserver.Serve(ctx, listener, allowAnyOrigin(handler), logger)
+	return serve(ctx, settings, db, files, demo.newClock(), logger)
 }

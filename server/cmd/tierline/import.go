@@ -17,7 +17,7 @@ func (c importCommand) Run(ctx context.Context, env *environment) error {
 	if err != nil {
 		return err
 	}
-	fileStore, err := env.openFileStore()
+	fileStore, err := env.openFileStore(ctx)
 	if err != nil {
 		return err
 	}

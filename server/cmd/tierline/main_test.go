@@ -1,17 +1,21 @@
 package main
 
 import (
-	"context"
 	"io"
 	"net"
 	"net/http"
 	"os"
 	"path/filepath"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
+	"tierline.app/server/internal/filestore"
+	"tierline.app/server/internal/filestore/filestoretest"
+	"tierline.app/server/internal/importer"
 	"tierline.app/server/internal/offerfile/offerfiletest"
+	"tierline.app/server/internal/offersync/offersynctest"
 	"tierline.app/server/internal/postgres/postgrestest"
 )
 
@@ -20,8 +24,12 @@ func newEnviron(t *testing.T, databaseURL string) []string {
 }
 
 func runTierline(t *testing.T, environ []string, arguments ...string) (stdout string, err error) {
+	return runTierlineWithInput(t, environ, "", arguments...)
+}
+
+func runTierlineWithInput(t *testing.T, environ []string, stdin string, arguments ...string) (stdout string, err error) {
 	var output strings.Builder
-	err = run(t.Context(), arguments, environ, &output, io.Discard)
+	err = run(t.Context(), arguments, environ, strings.NewReader(stdin), &output, io.Discard)
 	return output.String(), err
 }
 
@@ -102,29 +110,101 @@ func TestAnUnreachableDatabaseGetsOneLineWithoutThePassword(t *testing.T) {
 	}
 }
 
-func TestServeAnswersUntilItsContextEnds(t *testing.T) {
-	t.Parallel()
-	address := findFreeAddress(t)
-	environ := append(newEnviron(t, postgrestest.New(t).URL), "LISTEN_ADDRESS="+address)
-	ctx, cancel := context.WithCancel(t.Context())
-	defer cancel()
-	result := make(chan error, 1)
-	go func() { result <- run(ctx, []string{"serve"}, environ, io.Discard, io.Discard) }()
+func TestImportStoresPDFInConfiguredBucket(t *testing.T) {
+	bucket := filestoretest.StartS3(t)
+	database := postgrestest.New(t)
+	path := filepath.Join(t.TempDir(), "list.pdf")
+	if err := os.WriteFile(path, offersynctest.WriteList("2607C05", 3), 0o600); err != nil {
+		t.Fatal(err)
+	}
 
-	for status := 0; status != http.StatusOK; {
-		select {
-		case err := <-result:
-			t.Fatalf("serve ended before it was ready: %v", err)
-		case <-time.After(10 * time.Millisecond):
-		}
-		if response, err := http.Get("http://" + address + "/readyz"); err == nil {
-			status = response.StatusCode
-			response.Body.Close()
+	if _, err := runTierline(t, append(newEnviron(t, database.URL), "S3_BUCKET="+bucket), "import", path); err != nil {
+		t.Fatal(err)
+	}
+
+	store, err := filestore.NewS3(t.Context(), bucket)
+	if err != nil {
+		t.Fatal(err)
+	}
+	pdfName := postgrestest.QueryValue[string](t, database, `SELECT pdf_name FROM offers`)
+	if _, err := store.Get(t.Context(), importer.PDFKeyPrefix+pdfName); err != nil {
+		t.Error(err)
+	}
+}
+
+func TestCommandNamesTheVariableThatItLacks(t *testing.T) {
+	t.Parallel()
+	environ := newEnviron(t, postgrestest.New(t).URL)
+
+	for command, variable := range map[string]string{"sync": "OFFER_SOURCE_URL", "worker": "REDIS_URL"} {
+		if _, err := runTierline(t, environ, command); err == nil || !strings.Contains(err.Error(), variable) {
+			t.Errorf("%s: error = %v, expected it to name %s", command, err, variable)
 		}
 	}
-	cancel()
+}
 
-	if err := <-result; err != nil {
-		t.Error(err)
+// startCommand runs command until t ends, and fails t unless it then stops without an error.
+func startCommand(t *testing.T, environ []string, command string) {
+	var runner sync.WaitGroup
+	t.Cleanup(runner.Wait)
+	runner.Go(func() {
+		if _, err := runTierline(t, environ, command); err != nil {
+			t.Errorf("%s: %v", command, err)
+		}
+	})
+}
+
+func waitUntil(t *testing.T, description string, isSatisfied func() bool) {
+	t.Helper()
+	for deadline := time.Now().Add(time.Minute); !isSatisfied(); time.Sleep(10 * time.Millisecond) {
+		if t.Failed() || time.Now().After(deadline) {
+			t.Fatalf("stopped waiting until %s", description)
+		}
+	}
+}
+
+// getStatusCode returns 0 if the request fails.
+func getStatusCode(url string) int {
+	response, err := http.Get(url)
+	if err != nil {
+		return 0
+	}
+	defer response.Body.Close()
+	return response.StatusCode
+}
+
+// startServer returns the server's origin once it is ready.
+func startServer(t *testing.T, variables ...string) string {
+	t.Helper()
+	address := findFreeAddress(t)
+	environ := append(newEnviron(t, postgrestest.New(t).URL), "LISTEN_ADDRESS="+address)
+	startCommand(t, append(environ, variables...), "serve")
+	origin := "http://" + address
+	waitUntil(t, "serve is ready", func() bool { return getStatusCode(origin+"/readyz") == http.StatusOK })
+	return origin
+}
+
+func TestServeAnswersUntilItsContextEnds(t *testing.T) {
+	t.Parallel()
+
+	if actual := getStatusCode(startServer(t) + "/program"); actual != http.StatusOK {
+		t.Errorf("status code = %d, expected 200", actual)
+	}
+}
+
+func TestServeHasNoConsoleByDefault(t *testing.T) {
+	t.Parallel()
+
+	if actual := getStatusCode(startServer(t) + "/admin/sign-in"); actual != http.StatusNotFound {
+		t.Errorf("status code = %d, expected 404", actual)
+	}
+}
+
+func TestServeHasConsoleWithSecret(t *testing.T) {
+	t.Parallel()
+	origin := startServer(t, "JWT_SECRET="+strings.Repeat("s", 32))
+
+	if actual := getStatusCode(origin + "/admin"); actual != http.StatusOK {
+		t.Errorf("status code = %d, expected 200", actual)
 	}
 }

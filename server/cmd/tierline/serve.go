@@ -13,7 +13,11 @@ import (
 type serveCommand struct{}
 
 func (serveCommand) Run(ctx context.Context, env *environment) error {
-	files, err := env.openFileStore()
+	files, err := env.openFileStore(ctx)
+	if err != nil {
+		return err
+	}
+	console, err := env.newConsole()
 	if err != nil {
 		return err
 	}
@@ -23,7 +27,7 @@ func (serveCommand) Run(ctx context.Context, env *environment) error {
 	}
 	defer watcher.Stop()
 	handler, err := httpapi.NewHandler(httpapi.Options{
-		Config: env.config, DB: env.db, Files: files, Catalog: watcher, Logger: env.logger,
+		Config: env.config, DB: env.db, Files: files, Catalog: watcher, Logger: env.logger, Console: console,
 	})
 	if err != nil {
 		return err

@@ -8,6 +8,7 @@ import (
 	"net/url"
 	"reflect"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -19,6 +20,8 @@ type Config struct {
 	// PublicURL is the address at which clients reach the server, without a trailing slash.
 	PublicURL        string `env:"PUBLIC_URL"`
 	StorageDirectory string `env:"STORAGE_DIRECTORY" envDefault:"data"`
+	// S3Bucket, if set, replaces StorageDirectory.
+	S3Bucket string `env:"S3_BUCKET"`
 
 	// RateLimitPerMinute applies to each client address; 0 turns it off. A
 	// ship's passengers share one address, so the default allows 500 of them
@@ -26,6 +29,14 @@ type Config struct {
 	RateLimitPerMinute int `env:"RATE_LIMIT_PER_MINUTE" envDefault:"12000"`
 	// TrustedProxies are the only peers whose X-Forwarded-For header counts.
 	TrustedProxies Networks `env:"TRUSTED_PROXIES"`
+
+	OfferSourceURL string        `env:"OFFER_SOURCE_URL"`
+	SyncInterval   time.Duration `env:"SYNC_INTERVAL" envDefault:"1h"`
+	RedisURL       string        `env:"REDIS_URL"`
+	SMTPURL        string        `env:"SMTP_URL"`
+	MailFrom       string        `env:"MAIL_FROM"`
+	// JWTSecret, if set, turns the console on.
+	JWTSecret string `env:"JWT_SECRET"`
 
 	AppLinks AppLinks
 }
@@ -91,6 +102,12 @@ func nameVariable(err error) error {
 func (c Config) validate() error {
 	if c.RateLimitPerMinute < 0 {
 		return fmt.Errorf("RATE_LIMIT_PER_MINUTE is %d; expected 0 or more", c.RateLimitPerMinute)
+	}
+	if c.SyncInterval < time.Minute {
+		return fmt.Errorf("SYNC_INTERVAL is %s; expected 1m or more", c.SyncInterval)
+	}
+	if c.SMTPURL != "" && c.MailFrom == "" {
+		return errors.New("SMTP_URL requires MAIL_FROM")
 	}
 	if (c.AppLinks.AndroidPackageName == "") != (len(c.AppLinks.AndroidFingerprints) == 0) {
 		return errors.New("ANDROID_PACKAGE_NAME and ANDROID_CERTIFICATE_FINGERPRINTS must be set together")

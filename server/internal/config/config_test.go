@@ -49,6 +49,9 @@ func TestAnInvalidSettingIsNamedByItsVariable(t *testing.T) {
 		"RATE_LIMIT_PER_MINUTE=-1",
 		"TRUSTED_PROXIES=proxy.example",
 		"PUBLIC_URL=tierline.example",
+		"SYNC_INTERVAL=hourly",
+		"SYNC_INTERVAL=0s",
+		"SMTP_URL=smtp://127.0.0.1",
 		"APP_STORE_URL=javascript:void",
 		"ANDROID_PACKAGE_NAME=app.tierline",
 	} {

@@ -3,15 +3,11 @@ package filestore_test
 import (
 	"bytes"
 	"errors"
-	"net/http/httptest"
-	"path/filepath"
 	"sync"
 	"testing"
 
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
-
 	"tierline.app/server/internal/filestore"
+	"tierline.app/server/internal/filestore/filestoretest"
 )
 
 const key = "offers/2607C05.pdf"
@@ -28,20 +24,7 @@ func TestDirectory(t *testing.T) {
 
 func TestS3(t *testing.T) {
 	runContract(t, func(t *testing.T) filestore.Store {
-		backend := s3mem.New()
-		if err := backend.CreateBucket("offers"); err != nil {
-			t.Fatal(err)
-		}
-		server := httptest.NewServer(gofakes3.New(backend).Server())
-		t.Cleanup(server.Close)
-		t.Setenv("AWS_ENDPOINT_URL_S3", server.URL)
-		t.Setenv("AWS_ACCESS_KEY_ID", "test")
-		t.Setenv("AWS_SECRET_ACCESS_KEY", "test")
-		t.Setenv("AWS_EC2_METADATA_DISABLED", "true")
-		t.Setenv("AWS_PROFILE", "")
-		t.Setenv("AWS_CONFIG_FILE", filepath.Join(t.TempDir(), "config"))
-		t.Setenv("AWS_SHARED_CREDENTIALS_FILE", filepath.Join(t.TempDir(), "credentials"))
-		store, err := filestore.NewS3(t.Context(), "offers")
+		store, err := filestore.NewS3(t.Context(), filestoretest.StartS3(t))
 		if err != nil {
 			t.Fatal(err)
 		}
