@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { serializePlayerDocument } from '../../src/features/player/domain/playerDocument';
 import { navigationRef } from '../../src/navigation/routes';
@@ -58,8 +58,7 @@ it('acceptance check 12: deleting a cruise removes its logs and reminders', asyn
   await app.navigate('CruiseDetail', { cruiseId: 'cruise-1' });
 
   await press('Edit cruise');
-  // Not awaited, because this handler resolves only after the dialog is answered.
-  void fireEvent.press(await screen.findByRole('button', { name: 'Delete cruise' }));
+  await press('Delete cruise');
   await press('Delete');
 
   await screen.findByText('Add your first cruise');

@@ -3,10 +3,11 @@ import { Platform } from 'react-native';
 
 import { createPhoneNotifier } from './phoneNotifier';
 
-// The library warns on import if it runs in Expo Go, which the preset claims by default.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  // The library's entry point needs native modules that the Android preset does not provide.
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),

@@ -76,12 +76,17 @@ export function listBookingWindowReminders(
   return reminders;
 }
 
-/** For a booked certificate. Includes reminders whose time has passed. */
+/** For a booked certificate. May include reminders whose time has passed. */
 export function listCheckInReminders(
   certificate: Certificate,
   program: Program | null,
+  today: CalendarDate,
 ): Reminder[] {
   const { bookedSailing: sailing, checkInReminderAt: reviewDate } = certificate;
+  // Spares a long history the date arithmetic.
+  if ((sailing?.sailDate ?? reviewDate ?? '') < today) {
+    return [];
+  }
   const openingDate =
     sailing && program && addCalendarDays(sailing.sailDate, -program.checkInLeadDays);
   const reminders: Reminder[] = [];

@@ -35,7 +35,7 @@ export function listExpectedReminders(
       case 'active':
         return listBookingWindowReminders(certificate, data.cruises, catalog.program);
       case 'booked':
-        return listCheckInReminders(certificate, catalog.program);
+        return listCheckInReminders(certificate, catalog.program, today);
       case 'expired':
         return [];
     }
