@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useToday } from '../../../core/dates/CurrentTimeProvider';
 import type { FilePicker } from '../../../core/services/Services';
 import { useServices } from '../../../core/services/ServicesContext';
@@ -38,12 +40,26 @@ export function useBackupFile(): BackupFileActions {
   const { filePicker, shareSheet } = useServices();
   const playerStore = usePlayerStore();
   const today = useToday();
+  const isPendingRef = useRef(false);
+
+  // The native modules reject a second call while their sheet is open, as after a double tap.
+  async function runExclusively<Result>(task: () => Promise<Result>): Promise<Result | null> {
+    if (isPendingRef.current) {
+      return null;
+    }
+    isPendingRef.current = true;
+    try {
+      return await task();
+    } finally {
+      isPendingRef.current = false;
+    }
+  }
+
   return {
-    exportBackup: () =>
-      shareSheet.shareJsonFile(
-        getBackupFileName(today),
-        serializePlayerDocument(playerStore.getState().data),
-      ),
-    pickBackup: () => readPickedBackup(filePicker),
+    exportBackup: async () => {
+      const text = serializePlayerDocument(playerStore.getState().data);
+      await runExclusively(() => shareSheet.shareJsonFile(getBackupFileName(today), text));
+    },
+    pickBackup: () => runExclusively(() => readPickedBackup(filePicker)),
   };
 }
