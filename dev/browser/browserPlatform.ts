@@ -7,6 +7,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileCache, browserPdfViewer } from './browserFileCache';
 import { browserFilePicker, browserShareSheet } from './browserFileTransfer';
 import { browserNetworkStatus } from './browserNetworkStatus';
+import './preview.css';
 import { createBrowserNotifier } from './browserNotifier';
 import { configureLocalQrDecoder } from './localQrDecoder';
 
