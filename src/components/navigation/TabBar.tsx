@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TabParamList } from '../../navigation/routes';
 import { radii, shadows, sizes, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/ThemeProvider';
+import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { ScalePressable } from '../inputs/ScalePressable';
@@ -20,8 +21,15 @@ const TAB_ICONS = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const { background } = useTheme().colors;
   return (
-    <View style={[styles.container, { bottom: useBottomInset() }]}>
+    <View style={[styles.container, { paddingBottom: useBottomInset() }]}>
+      {/* Fades out the content that scrolls below the bar. */}
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -61,11 +69,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   container: {
     position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.screen,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', inset: 0 },
   bar: {
     flexDirection: 'row',
     width: '100%',
