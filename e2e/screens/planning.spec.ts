@@ -1,11 +1,7 @@
 import { buildBundle, SAILINGS } from '../../test/builders/catalogBuilders';
-import {
-  buildCabinTarget,
-  buildGoal,
-  buildSavedSailing,
-  buildTierTarget,
-} from '../../test/builders/planningBuilders';
+import { buildCabinTarget, buildGoal, buildTierTarget } from '../../test/builders/planningBuilders';
 import { buildCruise, buildNightLogs, buildPlayerData } from '../../test/builders/playerBuilders';
+import { buildSavedSailing } from '../../test/builders/sailingBuilders';
 import { defineScreenState } from '../support/defineScreenState';
 import { API_ORIGIN } from '../support/environment';
 import {
@@ -18,7 +14,7 @@ import {
 } from '../support/fixtures';
 
 const TOTALS = [310, 720, 1200, 1760];
-const savedSailings = Object.values(SAILINGS).map(buildSavedSailing);
+const savedSailings = Object.values(SAILINGS).map((sailing) => buildSavedSailing(sailing));
 
 async function serveJson(page, path, json) {
   await page.route(API_ORIGIN + path, (route) =>

@@ -18,11 +18,3 @@ export function buildCabinTarget(cabinType, sailing = SAILINGS.western) {
 export function buildGoal(target, bundle = buildBundle(), isPreview = false) {
   return createGoal(target, buildGoalSource(bundle, isPreview));
 }
-
-export function buildSavedSailing(sailing) {
-  return {
-    sailingId: sailing.id,
-    savedAt: '2027-01-02T12:00:00.000Z',
-    snapshot: { ...sailing, offerCodes: [] },
-  };
-}

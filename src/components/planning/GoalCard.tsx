@@ -22,6 +22,7 @@ import { Button } from '../inputs/Button';
 import { IconButton } from '../inputs/IconButton';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 import { CabinGoalSheet } from './CabinGoalSheet';
 import { GoalChangeNotice } from './GoalChangeNotice';
 import { GoalProgress } from './GoalProgress';
@@ -36,6 +37,7 @@ export function GoalCard({ cruise }: { cruise: Cruise }): ReactNode {
 function GoalCardContent({ cruise, goal }: { cruise: Cruise; goal: Goal }): ReactNode {
   const updateData = useUpdatePlayerData();
   const { source, points, isPast, resolution } = useCruisePlan(cruise);
+  const isNarrowWindow = useIsNarrowWindow();
   const [sheetKind, setSheetKind] = useState<'tier' | 'cabin' | null>(null);
   const { target } = goal;
   const change = resolution && describeGoalChange(goal, resolution);
@@ -48,7 +50,7 @@ function GoalCardContent({ cruise, goal }: { cruise: Cruise; goal: Goal }): Reac
   return (
     <Card>
       <Row style={styles.header}>
-        <Tile icon="flag" />
+        {!isNarrowWindow && <Tile icon="flag" />}
         <View style={styles.titles}>
           <AppText role="heading" variant="rowTitle">
             {`Goal: ${formatGoalName(target)}`}

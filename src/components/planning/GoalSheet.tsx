@@ -21,7 +21,7 @@ export function GoalSheet({ cruise, onClose }: { cruise: Cruise; onClose: () => 
       title: `${tier.name} · ${formatCount(tier.minPoints, 'point')}`,
       subtitle:
         program && tier.minPoints > points
-          ? `${formatInteger(tier.minPoints - points)} to go · ${formatUsd(getWager(tier.minPoints - points, program).slotsUsd)} wagered`
+          ? `${formatInteger(tier.minPoints - points)} to go · ${formatUsd(getWager(tier.minPoints - points, program).slotsUsd)} wager`
           : undefined,
       isChecked: isTierGoal(cruise.goal, tier.code),
     }));

@@ -14,6 +14,7 @@ import { Tile } from '../display/Tile';
 import { ListCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 import { Section } from '../layout/Section';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 import { AdjustmentSheet } from './AdjustmentSheet';
 
 interface StatusYearSectionProps {
@@ -24,6 +25,7 @@ interface StatusYearSectionProps {
 
 export function StatusYearSection({ title, year, holderName }: StatusYearSectionProps): ReactNode {
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { contributions, adjustmentPoints, totalPoints, level } = year;
   return (
@@ -37,7 +39,7 @@ export function StatusYearSection({ title, year, holderName }: StatusYearSection
         {contributions.map(({ cruise, points, isSplit }) => (
           <ListRow
             key={cruise.id}
-            leading={<RegionThumbnail region={cruise.region} size={42} />}
+            leading={!isNarrowWindow && <RegionThumbnail region={cruise.region} size={42} />}
             title={cruise.shipName}
             subtitle={formatCruiseDates(cruise) + (isSplit ? ' · Split at the reset' : '')}
             trailing={<TrailingPoints points={points} />}
@@ -46,7 +48,7 @@ export function StatusYearSection({ title, year, holderName }: StatusYearSection
         ))}
         <ListRow
           aria-label={`${title}, play you didn’t log: ${formatCount(adjustmentPoints, 'point')}`}
-          leading={<Tile icon="create" />}
+          leading={!isNarrowWindow && <Tile icon="create" />}
           title="Play you didn’t log"
           trailing={<TrailingPoints points={adjustmentPoints} />}
           onPress={() => setIsSheetOpen(true)}

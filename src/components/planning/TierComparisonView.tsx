@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { useToday } from '../../core/dates/CurrentTimeProvider';
@@ -13,6 +14,7 @@ import {
 } from '../../features/planning/domain/tierComparison';
 import { Banner } from '../feedback/Banner';
 import { EmptyState } from '../feedback/EmptyState';
+import { Button } from '../inputs/Button';
 import { OptionSheet } from '../inputs/OptionSheet';
 import { ComparisonHero } from './ComparisonHero';
 import { RewardSection } from './RewardSection';
@@ -28,6 +30,7 @@ interface TierComparisonViewProps {
 }
 
 export function TierComparisonView({ cruise, bundle, points }: TierComparisonViewProps): ReactNode {
+  const navigation = useNavigation();
   const today = useToday();
   const [chosenTierCode, setChosenTierCode] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -42,7 +45,13 @@ export function TierComparisonView({ cruise, bundle, points }: TierComparisonVie
         icon="ribbon"
         title="Top tier"
         message={`With ${formatCount(points, 'point')}, there is no higher tier on this chart to compare.`}
-      />
+      >
+        <Button
+          label="Back to your cruise"
+          variant="secondary"
+          onPress={() => navigation.goBack()}
+        />
+      </EmptyState>
     );
   }
 

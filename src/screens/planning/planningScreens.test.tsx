@@ -4,7 +4,6 @@ import { buildBundle, SAILINGS } from '../../../test/builders/catalogBuilders';
 import {
   buildCabinTarget,
   buildGoal,
-  buildSavedSailing,
   buildTierTarget,
 } from '../../../test/builders/planningBuilders';
 import {
@@ -13,6 +12,7 @@ import {
   buildOnboardData,
   buildPlayerData,
 } from '../../../test/builders/playerBuilders';
+import { buildSavedSailing } from '../../../test/builders/sailingBuilders';
 import { launchApp } from '../../../test/launchApp';
 import { enterText, press } from '../../../test/userActions';
 

@@ -30,7 +30,7 @@ export function formatResolution(
 /** The line below the goal's name. */
 export function formatGoalSubject(target: GoalTarget, resolution: GoalResolution | null): string {
   if (target.kind === 'cabin') {
-    return `${target.sailing.ship} · ${formatDate(target.sailing.sailDate)}`;
+    return `On ${target.sailing.ship}, ${formatDate(target.sailing.sailDate)}`;
   }
   return resolution?.tier
     ? formatCount(resolution.tier.minPoints, 'point')
