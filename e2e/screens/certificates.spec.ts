@@ -84,7 +84,13 @@ defineScreenState('scan-permission-denied', async (page) => {
 
 defineScreenState('scan-camera-failed', async (page) => {
   await page.addInitScript(() => {
-    window.createImageBitmap = () => Promise.reject(new Error('Injected frame failure.'));
+    // The permission request opens the first stream, and the camera view the second.
+    const { mediaDevices } = navigator;
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.getUserMedia = (constraints) => {
+      mediaDevices.getUserMedia = () => Promise.reject(new Error('Injected camera failure.'));
+      return getUserMedia(constraints);
+    };
   });
   await openScanner(page, null);
   await getVisibleText(page, 'The camera didn’t start').waitFor();
@@ -163,7 +169,7 @@ defineScreenState('certificate-saved-copy', async (page) => {
 defineScreenState('certificate-never-online', async (page) => {
   await blockApi(page);
   await openCertificate(page);
-  await getVisibleText(page, 'Its sailings appear here once you’re online.').waitFor();
+  await getVisibleText(page, 'Its sailings will appear here.').waitFor();
 });
 
 defineScreenState('certificate-unlisted', async (page) => {

@@ -55,7 +55,7 @@ export function CameraFallback({ problem, onRetry, onSubmitText }: CameraFallbac
   };
   return (
     <Screen header={<StackHeader title="Scan Desk QR" />}>
-      <Card>
+      <Card style={styles.card}>
         <Row style={styles.explanation}>
           <Tile icon={icon} />
           <View style={styles.texts}>
@@ -80,7 +80,8 @@ export function CameraFallback({ problem, onRetry, onSubmitText }: CameraFallbac
 }
 
 const styles = StyleSheet.create({
-  explanation: { alignItems: 'flex-start', gap: spacing.lg },
+  card: { gap: 2 },
+  explanation: { paddingBottom: spacing.md, alignItems: 'flex-start', gap: spacing.lg },
   texts: { flex: 1, gap: 2 },
   entry: { gap: spacing.lg },
 });

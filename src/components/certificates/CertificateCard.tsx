@@ -24,7 +24,7 @@ import { useCopyOfferCode } from './useCopyOfferCode';
 
 const MAX_CODE_FONT_SIZE = 42;
 /** The width of a bold capital or digit, as a fraction of the font size. */
-const CODE_CHARACTER_WIDTH = 0.7;
+const CODE_CHARACTER_WIDTH = 0.74;
 const NOTCH_SIZE = 24;
 
 interface CertificateCardProps extends Pick<

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import type { CalendarDate } from '../../core/dates/calendarDate';
 import { useToday } from '../../core/dates/CurrentTimeProvider';
 import { formatDateRange } from '../../core/dates/formatDate';
 import type { CertificateForm } from '../../features/certificates/application/useCertificateForm';
@@ -16,7 +17,7 @@ import { HolderField } from '../player/HolderField';
 
 const NO_CRUISE_LABEL = 'No cruise';
 
-function getDeadlineHint(deadline: Deadline | null, today: string): string {
+function getDeadlineHint(deadline: Deadline | null, today: CalendarDate): string {
   if (deadline?.isBookByEstimated) {
     return 'Estimated from your cruise’s last day. Your certificate has the exact date.';
   }

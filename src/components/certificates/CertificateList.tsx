@@ -16,6 +16,7 @@ import { Pill } from '../display/Pill';
 import { Tile } from '../display/Tile';
 import { ListCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 
 const STATUS_TILES = {
   active: { icon: 'ticket', tone: 'accent' },
@@ -27,6 +28,7 @@ function CertificateRow({ certificate }: { certificate: Certificate }): ReactNod
   const navigation = useNavigation();
   const today = useToday();
   const holderLabel = useHolderLabel(certificate.holderName);
+  const isNarrowWindow = useIsNarrowWindow();
   const status = getCertificateStatus(certificate, today);
   const summary = formatDeadlineSummary(certificate, today);
   const isUrgent = status === 'active' && isDeadlineNear(certificate.bookBy, today);
@@ -37,7 +39,7 @@ function CertificateRow({ certificate }: { certificate: Certificate }): ReactNod
       title={certificate.offerCode}
       titleColor={status === 'expired' ? 'textSecondary' : 'text'}
       subtitle={holderLabel ? `${holderLabel} · ${summary}` : summary}
-      leading={<Tile {...STATUS_TILES[status]} />}
+      leading={!isNarrowWindow && <Tile {...STATUS_TILES[status]} />}
       trailing={
         <Pill
           label={formatCountdown(certificate, today)}

@@ -28,7 +28,7 @@ export function EstimatedDeadlineCard({ certificate }: { certificate: Certificat
           {`Does your certificate say ${formatShortDate(certificate.bookBy)}?`}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          This date is an estimate. The real one can be weeks earlier.
+          The real deadline can be weeks earlier.
         </AppText>
       </View>
       <Row isWrapping style={styles.actions}>

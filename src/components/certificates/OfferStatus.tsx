@@ -42,7 +42,7 @@ export function OfferStatus({ bundle, offer }: OfferLookup): ReactNode {
       <Banner
         icon="cloud-offline"
         title="Connect to load this offer."
-        message="Its sailings appear here once you’re online."
+        message="Its sailings will appear here."
         action={retryAction}
       />
     );

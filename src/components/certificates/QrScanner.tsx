@@ -135,7 +135,14 @@ function useRejection(): [isRejected: boolean, showRejection: () => void] {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: heroColors.sky[1] },
   controls: { flex: 1, paddingHorizontal: spacing.screen },
-  center: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.section },
+  // The padding balances the hint, so that the viewfinder is at the center of the camera image.
+  center: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.section,
+    paddingTop: 62,
+  },
   hint: {
     maxWidth: '100%',
     paddingHorizontal: spacing.card,

@@ -53,7 +53,7 @@ export function SavedCertificate({ certificate }: { certificate: Certificate }):
           icon="hourglass-outline"
           tone="neutral"
           title="The booking window has closed"
-          message="If you booked in time, you can still mark it booked."
+          message="Booked in time? You can still mark it."
         />
       )}
       {status === 'active' && <OfferStatus {...lookup} />}
@@ -111,7 +111,7 @@ function BookingRow({
     return (
       <ListRow
         title="Mark not booked"
-        subtitle="Undoes Mark booked"
+        subtitle="If it was a mistake, or you canceled"
         leading={<Tile icon="arrow-undo" />}
         trailing={null}
         onPress={() => void revertBooking()}

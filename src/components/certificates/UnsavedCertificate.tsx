@@ -10,6 +10,7 @@ import {
 } from '../../features/certificates/domain/certificateDraft';
 import { findHeldCertificate } from '../../features/certificates/domain/certificateQueries';
 import { usePlayerData } from '../../features/player/application/PlayerProvider';
+import { useHolderLabel } from '../../features/player/application/useHolderNames';
 import { parseHolderName } from '../../features/player/domain/holder';
 import { Banner } from '../feedback/Banner';
 import { useDialog } from '../feedback/Dialog';
@@ -45,6 +46,8 @@ export function UnsavedCertificate({
     cruise: findEarningCruise(scannedCode),
   });
   const offerCode = form.values.codeText;
+  const holderName = parseHolderName(form.values.holderText);
+  const holderLabel = useHolderLabel(holderName);
   const lookup = useOffer(offerCode);
   const saveCertificate = useSaveCertificate(null);
   const [isEditingCode, setIsEditingCode] = useState(false);
@@ -52,7 +55,7 @@ export function UnsavedCertificate({
     findHeldCertificate(data.certificates, {
       offerCode,
       cruiseId: form.values.cruiseId,
-      holderName: parseHolderName(form.values.holderText),
+      holderName,
     }),
   );
 
@@ -83,7 +86,7 @@ export function UnsavedCertificate({
       header={
         <StackHeader
           title="Certificate"
-          subtitle="Not saved yet"
+          subtitle={holderLabel ? `${holderLabel} · Not saved yet` : 'Not saved yet'}
           actions={
             <IconButton
               icon="create-outline"
@@ -107,7 +110,7 @@ export function UnsavedCertificate({
           icon="ticket"
           tone="success"
           title="You already have this code"
-          message="Save it again only if you were given two."
+          message="Save it only if you have two."
           action={{ label: 'Open', onPress: () => onOpenCertificate(heldCertificate.id) }}
         />
       )}

@@ -72,7 +72,7 @@ export function useBookingActions(certificate: Certificate): BookingActions {
       icon: 'checkmark-circle',
       tone: 'success',
       title: 'Booked. Add it to your cruises?',
-      message: `${sailing.ship} on ${formatDate(sailing.sailDate)} will be ready for your next log.`,
+      message: `${sailing.ship} sails on ${formatDate(sailing.sailDate)}. Add it to preview its tiers and log your points onboard.`,
       actions: [{ value: true, label: 'Add cruise' }],
       dismissLabel: 'Not now',
     });
