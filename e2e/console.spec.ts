@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Locator, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import { API_ORIGIN } from './support/environment';
 
