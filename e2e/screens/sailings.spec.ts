@@ -140,7 +140,7 @@ defineScreenState('find-filtered', async (page) => {
 
 defineScreenState('find-chart-picker', async (page) => {
   await openFind(page);
-  await press(page, 'January chart');
+  await press(page, 'Jan chart');
   await page.getByRole('dialog').waitFor();
 });
 

@@ -7,15 +7,18 @@ import { ChartPickerSheet } from '../offers/ChartPickerSheet';
 
 interface ChartPickerProps {
   chart: OfferChartSummary;
+  /** Abbreviates the month, which leaves room for a title on a narrow screen. */
+  isCompact?: boolean;
   onSelect: (chartCode: string | null) => void;
 }
 
-export function ChartPicker({ chart, onSelect }: ChartPickerProps): ReactNode {
+export function ChartPicker({ chart, isCompact, onSelect }: ChartPickerProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const monthName = formatMonthName(chart.month);
   return (
     <>
       <Chip
-        label={`${formatMonthName(chart.month)} chart`}
+        label={`${isCompact ? monthName.slice(0, 3) : monthName} chart`}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />

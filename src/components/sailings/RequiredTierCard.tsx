@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 
 import type { SailingDetails } from '../../core/api/types';
 import { isListComplete, type Bundle } from '../../features/offers/domain/bundle';
-import { findListingsFromLowestTier } from '../../features/sailings/domain/listing';
+import {
+  findListingsFromLowestTier,
+  listOffersAtOrBelow,
+} from '../../features/sailings/domain/listing';
 import { formatRewardSummary } from '../../features/sailings/domain/rewardLabels';
 import { formatOfferTier } from '../../features/sailings/domain/sailingLabels';
 import { Tile } from '../display/Tile';
@@ -17,13 +20,17 @@ interface RequiredTierCardProps {
 /** Names the lowest tier that books the sailing, for a player whom no certificate covers. */
 export function RequiredTierCard({ sailing, bundle }: RequiredTierCardProps): ReactNode {
   const [listing] = findListingsFromLowestTier(bundle, sailing);
+  const lowerOffers = listing ? listOffersAtOrBelow(bundle, listing.offer.code).slice(1) : [];
+  const caveat = lowerOffers.every(isListComplete)
+    ? ''
+    : '\nA lower tier may offer it too. Not every list is available.';
   return (
     <ListCard>
       {listing ? (
         <ListRow
           leading={<Tile icon="ribbon" />}
           title={`Needs ${formatOfferTier(listing.offer)}`}
-          subtitle={formatRewardSummary(listing.reward)}
+          subtitle={formatRewardSummary(listing.reward) + caveat}
         />
       ) : (
         <ListRow

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SailingDetails } from '../../core/api/types';
 import { formatCount, formatInteger } from '../../core/format/formatNumber';
@@ -55,9 +55,14 @@ function TierRow({ row, holderLabel, hint }: TierRowProps): ReactNode {
           holderLabel ? (
             <Pill tone="solid" label={holderLabel} />
           ) : (
-            <AppText variant="captionBold" color="textSecondary" isTabular>
-              {formatInteger(tier.minPoints)}
-            </AppText>
+            <View style={styles.points}>
+              <AppText variant="captionBold" isTabular>
+                {formatInteger(tier.minPoints)}
+              </AppText>
+              <AppText variant="caption" color="textSecondary">
+                points
+              </AppText>
+            </View>
           )
         }
       />
@@ -96,3 +101,5 @@ export function TierTable({
     </>
   );
 }
+
+const styles = StyleSheet.create({ points: { alignItems: 'flex-end' } });

@@ -48,7 +48,7 @@ export function FindScreen(): ReactNode {
       }
       actions={
         <>
-          {chart && <ChartPicker chart={chart} onSelect={setChosenChartCode} />}
+          {chart && <ChartPicker chart={chart} isCompact onSelect={setChosenChartCode} />}
           {entries.length > 0 && <SortButton search={search} />}
         </>
       }

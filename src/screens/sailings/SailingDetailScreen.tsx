@@ -31,6 +31,7 @@ export function SailingDetailScreen({
   const { sailing, cruiseId } = route.params;
   const {
     certificates,
+    isDeparted,
     unverifiedCertificates,
     coverages,
     selectedCoverage,
@@ -87,7 +88,7 @@ export function SailingDetailScreen({
           onSelect={selectCertificate}
         />
       )}
-      {!selectedCoverage && !bookedCertificate && bundle && (
+      {!selectedCoverage && !bookedCertificate && !isDeparted && bundle && (
         <RequiredTierCard sailing={sailing} bundle={bundle} />
       )}
       {bundle &&

@@ -238,7 +238,7 @@ describe('Find', () => {
     await launchApp({ bundles });
     await openTab('Find');
 
-    await press('January chart');
+    await press('Jan chart');
     await press(/^December 2026/, 'radio');
 
     await waitFor(() => expect(listCardTitles()).toEqual([cabo.itinerary]));

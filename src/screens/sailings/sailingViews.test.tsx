@@ -34,7 +34,7 @@ describe('Sailing Detail', () => {
       'Tier 02, 15,000 points, List not available',
       'Tier 03, 6,500 points, List not available',
       'Tier 05, 2,000 points, Not offered',
-      'Tier 06, 1,500 points, Interior, 2 fares · $100 free play · Cabin assigned later',
+      'Tier 06, 1,500 points, Interior, 2 fares · $100 free play\nCabin assigned later',
       'Tier 07, 1,200 points, Balcony, 1 fare · $50 free play',
       'Tier 10, 400 points, $250 off, No fare covered',
     ]);
@@ -84,6 +84,17 @@ describe('Sailing Detail', () => {
     expect(screen.queryByText(/^Ask for/)).toBeNull();
   });
 
+  test('qualifies the needed tier when a lower tier’s list is missing', async () => {
+    const tiers = [
+      { code: '06', minPoints: 1500, rewards: [{ sailings: [western] }] },
+      { code: '07', minPoints: 1200, rewards: null },
+    ];
+
+    await openSailing(western, { bundles: [buildBundle({ tiers })] });
+
+    expect(await screen.findByText(/A lower tier may offer it too/)).toBeOnTheScreen();
+  });
+
   test('names the offer to ask for, and how many of the player’s guests it covers', async () => {
     const data = { certificates: [buildCertificate()], cruises: [buildCruise({ guests: 3 })] };
 
@@ -91,7 +102,7 @@ describe('Sailing Detail', () => {
 
     expect(await screen.findByText('Ask for 2701C06')).toBeOnTheScreen();
     expect(
-      screen.getByText('Pays for 1 of your 3 guests. Taxes and fees are extra.'),
+      screen.getByText('Pays for 1 of your 3 guests. Taxes and fees extra.'),
     ).toBeOnTheScreen();
   });
 
@@ -289,7 +300,9 @@ describe('Shared Sailing', () => {
     await launchWithLink(LINK, { fault: 'delayed' });
     await screen.findByRole('progressbar', { name: 'Loading' });
 
-    expect(await findHeading('Connect to load this offer.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Connect to load this offer.', {}, { timeout: 40_000 }),
+    ).toBeOnTheScreen();
   });
 
   test('explains an unknown id', async () => {

@@ -16,6 +16,7 @@ interface SailingOrigin {
 }
 
 interface SailingOffers {
+  isDeparted: boolean;
   /** The active certificates. Empty for a departed sailing, which none can book. */
   certificates: Certificate[];
   unverifiedCertificates: Certificate[];
@@ -30,7 +31,8 @@ interface SailingOffers {
 export function useSailingOffers(sailing: SailingDetails, origin: SailingOrigin): SailingOffers {
   const today = useToday();
   const activeCertificates = useActiveCertificates();
-  const certificates = hasDeparted(sailing, today) ? [] : activeCertificates;
+  const isDeparted = hasDeparted(sailing, today);
+  const certificates = isDeparted ? [] : activeCertificates;
   const certificateBundles = useCertificateBundles(certificates);
   const coverages = listCoverages(certificates, certificateBundles, sailing);
   const [certificateId, setCertificateId] = useState(origin.certificateId);
@@ -47,6 +49,7 @@ export function useSailingOffers(sailing: SailingDetails, origin: SailingOrigin)
   );
 
   return {
+    isDeparted,
     certificates,
     unverifiedCertificates: listUnverifiedCertificates(certificates, certificateBundles, sailing),
     coverages,

@@ -27,7 +27,7 @@ test('lists fares, bonuses and a guarantee cabin in the player’s words', () =>
   const reward = buildReward({ freePlayUsd: 1500, onboardCreditUsd: 50, isGuaranteeCabin: true });
 
   expect(formatRewardTerms(reward)).toBe(
-    '2 fares · $1,500 free play · $50 onboard credit · Cabin assigned later',
+    '2 fares · $1,500 free play\n$50 onboard credit · Cabin assigned later',
   );
 });
 
@@ -39,12 +39,12 @@ test.each([
   [0, 2, 'Every guest pays a fare.'],
 ])('relates %s covered fares to a party of %s', (coveredGuestCount, guestCount, expectedText) => {
   expect(formatGuestCoverage(buildReward({ coveredGuestCount }), guestCount)).toBe(
-    `${expectedText} Taxes and fees are extra.`,
+    `${expectedText} Taxes and fees extra.`,
   );
 });
 
 test('relates one fare to the party in a list’s note', () => {
-  expect(formatFareNote(3)).toBe('Each fare is 1 of your 3 guests. Taxes and fees are extra.');
+  expect(formatFareNote(3)).toBe('Each fare is 1 of your 3 guests. Taxes and fees extra.');
 });
 
 test('lists everything that an alternative gives up', () => {

@@ -2,10 +2,9 @@ import type { Reward } from '../../../core/api/types';
 import { formatCount, formatUsd } from '../../../core/format/formatNumber';
 
 export const GUARANTEE_CABIN_TEXT = 'Cabin assigned later';
-export const BONUS_CONDITION_TEXT =
-  'Free play and onboard credit need a booking or deposit made onboard.';
+export const BONUS_CONDITION_TEXT = 'Bonuses need a booking or deposit made onboard.';
 
-const TAXES_TEXT = 'Taxes and fees are extra.';
+const TAXES_TEXT = 'Taxes and fees extra.';
 
 /** "$250 off", or the list's own words if they name no amount. */
 function formatDiscount({ offerTypeText }: Reward): string {
@@ -39,14 +38,15 @@ export function listBonusTexts({
   ];
 }
 
-/** "2 fares · $100 free play · Cabin assigned later" */
+/** "2 fares · $100 free play", with any further terms on a second line so that none wraps. */
 export function formatRewardTerms(reward: Reward): string {
   const hasFare = reward.coveredGuestCount > 0;
-  return [
+  const terms = [
     hasFare ? formatCount(reward.coveredGuestCount, 'fare') : 'No fare covered',
     ...listBonusTexts(reward),
     ...(hasFare && reward.isGuaranteeCabin ? [GUARANTEE_CABIN_TEXT] : []),
-  ].join(' · ');
+  ];
+  return [terms.slice(0, 2).join(' · '), terms.slice(2).join(' · ')].filter(Boolean).join('\n');
 }
 
 function formatCoveredGuests(coveredGuestCount: number, guestCount: number | null): string {
