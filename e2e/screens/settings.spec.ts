@@ -32,14 +32,19 @@ async function previewBackup(page, backup) {
   await page.getByRole('dialog').waitFor();
 }
 
-/** Once the cruise has ended, its charts are stored but unused, while the certificate still needs its own. */
+/** The current cruise needs January's charts. Opening the past cruise stores one that nothing needs. */
 async function openStoredOffers(page) {
-  await openSettings(page);
-  await press(page, /Stored offers/);
-  await page.getByRole('button', { name: 'Clear 2701A' }).waitFor();
-  await page.goto(`/?${new URLSearchParams({ now: '2027-01-16T12:00', menu: 'off' })}`);
+  const pastCruise = buildCruise({
+    id: 'cruise-2',
+    shipName: 'Aurora Bay',
+    sailDate: '2026-12-05',
+  });
+  await openAppWithData(page, buildPlayerData({ cruises: [buildCruise(), pastCruise] }));
+  await press(page, /Aurora Bay/);
+  await press(page, 'Back');
   await openTab(page, 'Settings');
   await press(page, /Stored offers/);
+  await page.getByRole('button', { name: 'Clear 2701A' }).waitFor();
   await getVisibleText(page, 'Opened before').waitFor();
 }
 

@@ -23,8 +23,9 @@ async function launchSettings(options = {}) {
   return app;
 }
 
-async function setSwitch(name, value) {
-  await fireEventAsync(await screen.findByRole('switch', { name }), 'valueChange', value);
+// Testing Library does not recognize Android's switch, so it cannot be found by role.
+async function setSwitch(label, value) {
+  await fireEventAsync(await screen.findByLabelText(label), 'valueChange', value);
 }
 
 describe('analytics', () => {

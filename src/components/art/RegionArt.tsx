@@ -10,6 +10,8 @@ import { getRegionScene } from './regionScenes';
 const BANNER_BOUNDS = { x: -190, y: -20, width: 490, height: 120 };
 const BANNER_VIEW_BOX = Object.values(BANNER_BOUNDS).join(' ');
 
+const DUSK_COLOR = '#12246B';
+
 const BACK_WAVE = `M-200 76q12.5-4 25 0${'t25 0'.repeat(19)}V100H-200z`;
 const FRONT_WAVE = `M-212 87q12.5-4 25 0${'t25 0'.repeat(20)}V100H-212z`;
 const CLOUDS =
@@ -57,7 +59,7 @@ export const RegionThumbnail = memo(function RegionThumbnail({
 });
 
 export function RegionBanner({ region, height }: RegionProps & { height: number }): ReactNode {
-  const { colorScheme, colors } = useTheme();
+  const { colorScheme } = useTheme();
   const scrimId = useId();
   return (
     <View aria-hidden style={[styles.banner, { height }]}>
@@ -73,8 +75,8 @@ export function RegionBanner({ region, height }: RegionProps & { height: number 
           <>
             <Defs>
               <LinearGradient id={scrimId} x1={0} y1={0} x2={0} y2={1}>
-                <Stop offset={0} stopColor={colors.background} stopOpacity={0.7} />
-                <Stop offset={0.6} stopColor={colors.background} stopOpacity={0.1} />
+                <Stop offset={0} stopColor={DUSK_COLOR} stopOpacity={0.8} />
+                <Stop offset={0.75} stopColor={DUSK_COLOR} stopOpacity={0.05} />
               </LinearGradient>
             </Defs>
             <Rect {...BANNER_BOUNDS} fill={`url(#${scrimId})`} />
