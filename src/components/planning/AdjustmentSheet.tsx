@@ -11,6 +11,7 @@ import {
 import { useUpdatePlayerData } from '../../features/player/application/PlayerProvider';
 import type { HolderName } from '../../features/player/domain/holder';
 import { AppText } from '../display/AppText';
+import { useDialog } from '../feedback/Dialog';
 import { Sheet } from '../feedback/Sheet';
 import { showToast } from '../feedback/Toast';
 import { Button } from '../inputs/Button';
@@ -26,11 +27,26 @@ interface AdjustmentSheetProps {
 
 export function AdjustmentSheet({ year, holderName, onClose }: AdjustmentSheetProps): ReactNode {
   const updateData = useUpdatePlayerData();
+  const showDialog = useDialog();
   const { startYear, adjustmentPoints, totalPoints } = year;
   const [text, setText] = useState(adjustmentPoints > 0 ? String(adjustmentPoints) : '');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const points = parseAdjustmentPoints(text);
   const loggedPoints = totalPoints - adjustmentPoints;
+
+  const confirmDiscard = (): Promise<true | null> =>
+    showDialog({
+      title: 'Discard these points?',
+      message: `Your total stays at ${formatInteger(totalPoints)}.`,
+      actions: [{ value: true, label: 'Discard', variant: 'destructive' }],
+      dismissLabel: 'Keep editing',
+    });
+
+  const dismissSheet = async (): Promise<void> => {
+    if (points === adjustmentPoints || (await confirmDiscard())) {
+      onClose();
+    }
+  };
 
   const saveAdjustment = async (): Promise<void> => {
     setIsSubmitted(true);
@@ -46,7 +62,7 @@ export function AdjustmentSheet({ year, holderName, onClose }: AdjustmentSheetPr
   return (
     <Sheet
       title="Play you didn’t log"
-      onClose={onClose}
+      onClose={() => void dismissSheet()}
       footer={<Button label="Save" onPress={saveAdjustment} />}
     >
       <AppText color="textSecondary">

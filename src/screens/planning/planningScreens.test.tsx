@@ -296,6 +296,15 @@ describe('Annual Status', () => {
     expect(await screen.findByText('Holds until Mar 31, 2027')).toBeOnTheScreen();
   });
 
+  test('keeps a typed adjustment if the player declines to discard it', async () => {
+    await launchStatus();
+    await press(/^This program year, play/);
+    await enterText('Points not logged', '500');
+    await press('Close');
+    await press('Keep editing');
+    expect(await screen.findByLabelText('Points not logged')).toHaveDisplayValue('500');
+  });
+
   test('rejects an adjustment that is not a whole number', async () => {
     const app = await launchStatus();
     await enterAdjustment('This', '12.5');
