@@ -24,8 +24,7 @@ const { western, southern, cabo, alaska } = SAILINGS;
 const FAULTS = ['offline', 'notFound', 'serverError', 'captivePortal', 'truncatedBody'];
 
 async function includeLowerTiers() {
-  const lowerTiersSwitch = await screen.findByRole('switch', { name: 'Include lower tiers' });
-  await fireEventAsync(lowerTiersSwitch, 'valueChange', true);
+  await fireEventAsync.press(await screen.findByText('Include lower tiers'));
 }
 
 describe('Browse Sailings', () => {
