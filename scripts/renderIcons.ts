@@ -1,4 +1,4 @@
-// Renders the images in assets/ from the hero's paths. Usage: npx tsx scripts/renderIcons.ts
+// Renders the images in assets/ from the hero's paths. Usage: npm run icons
 
 import { chromium } from '@playwright/test';
 import path from 'node:path';

@@ -84,27 +84,29 @@ function Dialog({ options, onClose }: DialogRequest): ReactNode {
     <View style={styles.container}>
       <Scrim onPress={dismiss} />
       <FadeIn style={styles.frame}>
-        <ScrollView
+        <View
           role="alertdialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={dismiss}
-          contentContainerStyle={styles.content}
+          style={styles.dialog}
         >
-          <View style={styles.texts}>
-            {icon && <Tile icon={icon} tone={tone} size={52} />}
-            <AppText role="heading" variant="header" isCentered>
-              {title}
-            </AppText>
-            <AppText color="textSecondary" isCentered>
-              {message}
-            </AppText>
-          </View>
-          {actions.map(({ label, variant }, index) => (
-            <Button key={label} label={label} variant={variant} onPress={() => onClose(index)} />
-          ))}
-          <Button label={dismissLabel} variant="secondary" onPress={dismiss} />
-        </ScrollView>
+          <ScrollView contentContainerStyle={styles.content}>
+            <View style={styles.texts}>
+              {icon && <Tile icon={icon} tone={tone} size={52} />}
+              <AppText role="heading" variant="header" isCentered>
+                {title}
+              </AppText>
+              <AppText color="textSecondary" isCentered>
+                {message}
+              </AppText>
+            </View>
+            {actions.map(({ label, variant }, index) => (
+              <Button key={label} label={label} variant={variant} onPress={() => onClose(index)} />
+            ))}
+            <Button label={dismissLabel} variant="secondary" onPress={dismiss} />
+          </ScrollView>
+        </View>
       </FadeIn>
     </View>
   );
@@ -120,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.sheet,
     boxShadow: shadows.floating,
   },
+  dialog: { flexShrink: 1 },
   content: { gap: spacing.sm, padding: spacing.screen },
   texts: { alignItems: 'center', gap: spacing.sm, paddingTop: 4, paddingBottom: spacing.md },
 }));

@@ -61,9 +61,13 @@ export function SheetFrame({
     .runOnJS(true)
     .activeOffsetY(10)
     .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
-    .onEnd((event) =>
-      event.translationY > DISMISS_DISTANCE ? onClose() : offset.set(withSpring(0, SPRING)),
-    );
+    .onEnd((event) => {
+      // `onClose` may ask first and leave the sheet open.
+      offset.set(withSpring(0, SPRING));
+      if (event.translationY > DISMISS_DISTANCE) {
+        onClose();
+      }
+    });
 
   return (
     <KeyboardAvoidingView

@@ -22,7 +22,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
         trailing={
           <View>
             <Switch
-              aria-label={rowProps.title}
+              // The native switch ignores `aria-label`.
+              accessibilityLabel={rowProps.title}
               value={value}
               onValueChange={onChange}
               trackColor={{ false: colors.controlBorder, true: colors.accent }}

@@ -83,6 +83,14 @@ if (Platform.OS === 'android') {
     expect(onClose).not.toHaveBeenCalled();
   });
 
+  test('reports the preselected value on Done', async () => {
+    await renderAsync(createPicker());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(onChange.mock.calls).toEqual([[INITIAL_VALUE]]);
+  });
+
   test('follows the app’s theme, which can differ from the system’s', async () => {
     await renderAsync(createPicker());
 

@@ -2,7 +2,7 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Button, Platform, StyleSheet } from 'react-native';
 
 import { darkColors, lightColors } from '../../../theme/colors';
 import type { DateTimePickerProps } from '../Services';
@@ -31,18 +31,28 @@ function IosInlinePicker({
   value,
   colorScheme,
   onChange,
+  onClose,
 }: DateTimePickerProps): ReactNode {
+  const { accentText } = colorScheme === 'dark' ? darkColors : lightColors;
+  // A tap on the preselected value is not a change, so only "Done" can choose it for an empty field.
+  const confirmValue = (): void => {
+    onChange(value);
+    onClose();
+  };
   return (
-    <NativeDateTimePicker
-      accessibilityLabel={label}
-      mode={mode}
-      display={mode === 'date' ? 'inline' : 'spinner'}
-      value={value}
-      themeVariant={colorScheme}
-      accentColor={(colorScheme === 'dark' ? darkColors : lightColors).accentText}
-      onValueChange={(_event, selectedValue) => onChange(selectedValue)}
-      style={styles.picker}
-    />
+    <>
+      <NativeDateTimePicker
+        accessibilityLabel={label}
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        value={value}
+        themeVariant={colorScheme}
+        accentColor={accentText}
+        onValueChange={(_event, selectedValue) => onChange(selectedValue)}
+        style={styles.picker}
+      />
+      <Button title="Done" color={accentText} onPress={confirmValue} />
+    </>
   );
 }
 
