@@ -5,8 +5,7 @@ import type { CruiseChart } from '../../features/cruises/application/useCruiseCh
 import { formatPreviewNotice } from '../../features/offers/domain/chartLabels';
 import { formatTierProgress, getTierProgress } from '../../features/offers/domain/tierProgress';
 import { AppText } from '../display/AppText';
-import { ProgressBar } from '../feedback/ProgressBar';
-import { Row } from '../layout/Row';
+import { HeroProgressBar } from './HeroProgressBar';
 
 function getMissingChartText({ isUnpublished, bundle }: CruiseChart): string {
   if (isUnpublished) {
@@ -26,17 +25,11 @@ export function HeroProgress({
   const progress = chart && getTierProgress(chart.tiers, points);
   return (
     <>
-      <ProgressBar isOnDark label="Progress to the next tier" fraction={progress?.fraction ?? 0} />
-      <Row isSpaceBetween>
-        <AppText variant="captionBold" color="onDark">
-          {progress ? formatTierProgress(progress) : getMissingChartText(cruiseChart)}
-        </AppText>
-        {progress?.nextTier && (
-          <AppText variant="captionBold" color="onDarkSecondary" style={{ flexShrink: 0 }}>
-            {formatInteger(progress.nextTier.minPoints)}
-          </AppText>
-        )}
-      </Row>
+      <HeroProgressBar
+        fraction={progress?.fraction ?? 0}
+        text={progress ? formatTierProgress(progress) : getMissingChartText(cruiseChart)}
+        thresholdText={progress?.nextTier ? formatInteger(progress.nextTier.minPoints) : null}
+      />
       {chart && isPreview && (
         <AppText variant="caption" color="onDarkSecondary">
           {formatPreviewNotice(chart)}

@@ -1,9 +1,9 @@
 import type { SailingDetails } from '../../../core/api/types';
 import { useServices } from '../../../core/services/ServicesContext';
 import { usePlayerStore } from '../../player/application/PlayerProvider';
-import { isSameHolder } from '../../player/domain/holder';
 import { createCruise, MAX_NIGHTS, type Cruise } from '../domain/cruise';
 import { addCruise } from '../domain/cruiseUpdates';
+import { findCruiseForSailing } from '../domain/sailingMatch';
 
 type AddSailingAsCruise = (
   sailing: SailingDetails,
@@ -15,14 +15,10 @@ export function useAddSailingAsCruise(): AddSailingAsCruise {
   const { clock, generateId } = useServices();
   const store = usePlayerStore();
 
-  return async ({ id, ship, sailDate, nights, region }, travelers) => {
+  return async (sailing, travelers) => {
+    const { id, ship, sailDate, nights, region } = sailing;
     const { data, updateData } = store.getState();
-    const existingCruise = data.cruises.find(
-      (cruise) =>
-        cruise.shipName === ship &&
-        cruise.sailDate === sailDate &&
-        isSameHolder(cruise.holderName, travelers.holderName),
-    );
+    const existingCruise = findCruiseForSailing(data.cruises, sailing, travelers.holderName);
     if (existingCruise) {
       return existingCruise.id;
     }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { isNotFoundError, SLOW_RESPONSE_MS } from '../../../core/api/httpClient';
 import type { Services } from '../../../core/services/Services';
 import type { StoredFile } from '../domain/eviction';
+import { FileWriteError } from '../domain/fileWriteError';
 import { INITIAL_RESOURCE_STATE, type ResourceState } from '../domain/resourceState';
 import { getBundleFileName, getPdfFileName } from '../domain/storedFileName';
 import { fetchPdf, fetchTextIfModified } from '../infrastructure/catalogApi';
@@ -102,11 +103,10 @@ export class Catalog {
     if (this.fileStore.getFile(fileName)) {
       await this.fileStore.updateTimestamp(fileName, 'lastUsedAtMs');
     } else {
-      await this.fileStore.writeFile(
-        fileName,
-        await fetchPdf(this.services.httpClient, pdfUrl),
-        null,
-      );
+      const bytes = await fetchPdf(this.services.httpClient, pdfUrl);
+      await this.fileStore.writeFile(fileName, bytes, null).catch((error: unknown) => {
+        throw new FileWriteError(fileName, error);
+      });
     }
     return fileName;
   }
