@@ -5,6 +5,7 @@ linters:
   enable:
     - bodyclose
     - copyloopvar
+    - depguard
     - errorlint
     - gocritic
     - gosec
@@ -17,6 +18,13 @@ linters:
     - usestdlibvars
     - usetesting
   settings:
+    depguard:
+      rules:
+        release:
+          files: ['**/server/cmd/**', '**/server/internal/**']
+          deny:
+            - pkg: tierline.app/server/dev
+              desc: the release must build and pass its tests without dev/
     nolintlint:
       require-explanation: true
       require-specific: true

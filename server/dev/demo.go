@@ -49,11 +49,11 @@ func (s demoSettings) newClock() func() time.Time {
 // importDemoCatalog imports only the missing demo files, so it never replaces
 // a real offer that has the same code.
 func importDemoCatalog(ctx context.Context, db *postgres.DB, store filestore.Store, today time.Time, logger *slog.Logger) error {
-	storedCodes, err := db.ListCodes(ctx)
+	inventory, err := db.LoadInventory(ctx)
 	if err != nil {
 		return err
 	}
-	isMissing := func(code string) bool { return !slices.Contains(storedCodes, code) }
+	isMissing := func(code string) bool { return inventory.FindChart(code) == nil && inventory.FindOffer(code) == nil }
 	var files []importer.File
 	for _, month := range democatalog.ListMonths(today) {
 		codes := democatalog.ListCodes(month)
@@ -67,8 +67,13 @@ func importDemoCatalog(ctx context.Context, db *postgres.DB, store filestore.Sto
 			}
 		}
 	}
+	return importDemoFiles(ctx, db, store, files)
+}
+
+// importDemoFiles returns an error if a file is rejected.
+func importDemoFiles(ctx context.Context, db *postgres.DB, store filestore.Store, files []importer.File) error {
 	var rejections error
-	err = importer.New(db, store).ImportAll(ctx, files, importer.Options{Source: demoSource}, func(report importer.Report) {
+	err := importer.New(db, store).ImportAll(ctx, files, importer.Options{Source: demoSource}, func(report importer.Report) {
 		if report.Status == importer.StatusRejected {
 			rejections = errors.Join(rejections, errors.New(report.String()))
 		}

@@ -12,10 +12,7 @@ import (
 
 func TestTheDemoCatalogImportsOnlyMissingFiles(t *testing.T) {
 	database := postgrestest.New(t)
-	files, err := filestore.NewDirectory(t.TempDir())
-	if err != nil {
-		t.Fatal(err)
-	}
+	files := filestore.NewDirectory(t.TempDir())
 	// Every demo code except 2701C05 is stored already.
 	today := time.Date(2027, time.January, 10, 0, 0, 0, 0, time.UTC)
 	for _, month := range democatalog.ListMonths(today) {

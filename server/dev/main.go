@@ -56,10 +56,7 @@ func run(ctx context.Context, environ []string, logger *slog.Logger) error {
 	if err := db.Migrate(ctx, democatalog.NewReference(), catalog.DefaultReference()); err != nil {
 		return err
 	}
-	files, err := filestore.NewDirectory(settings.StorageDirectory)
-	if err != nil {
-		return err
-	}
+	files := filestore.NewDirectory(settings.StorageDirectory)
 	if demo.isEnabled {
 		if err := importDemoCatalog(ctx, db, files, demo.today, logger); err != nil {
 			return err

@@ -72,5 +72,5 @@ func (e *environment) openFileStore(ctx context.Context) (filestore.Store, error
 	if e.config.S3Bucket != "" {
 		return filestore.NewS3(ctx, e.config.S3Bucket)
 	}
-	return filestore.NewDirectory(e.config.StorageDirectory)
+	return filestore.NewDirectory(e.config.StorageDirectory), nil
 }

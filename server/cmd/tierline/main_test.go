@@ -99,6 +99,20 @@ func TestImportWithDryRunStoresNothing(t *testing.T) {
 	}
 }
 
+func TestImportWithDryRunCreatesNoStorageDirectory(t *testing.T) {
+	t.Parallel()
+	storageDirectory := filepath.Join(t.TempDir(), "data")
+	environ := append(newEnviron(t, postgrestest.New(t).URL), "STORAGE_DIRECTORY="+storageDirectory)
+
+	if _, err := runTierline(t, environ, "import", "--dry-run", writeInputDirectory(t)); err != nil {
+		t.Fatal(err)
+	}
+
+	if _, err := os.Stat(storageDirectory); !os.IsNotExist(err) {
+		t.Errorf("error = %v, expected %s not to exist", err, storageDirectory)
+	}
+}
+
 func TestAnUnreachableDatabaseGetsOneLineWithoutThePassword(t *testing.T) {
 	t.Parallel()
 	address := findFreeAddress(t)

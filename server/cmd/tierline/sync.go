@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"time"
 
+	"tierline.app/server/internal/catalog"
 	"tierline.app/server/internal/importer"
 	"tierline.app/server/internal/offersync"
 )
@@ -52,9 +53,9 @@ func (c syncCommand) Run(ctx context.Context, env *environment) error {
 
 func (c syncCommand) listMonths() ([]string, error) {
 	if c.Month == "" {
-		return offersync.ListCurrentMonths(time.Now()), nil
+		return catalog.ListCurrentMonths(time.Now()), nil
 	}
-	if _, err := time.Parse(offersync.MonthLayout, c.Month); err != nil {
+	if _, err := time.Parse(catalog.MonthLayout, c.Month); err != nil {
 		return nil, fmt.Errorf("--month is %q; expected YYYY-MM", c.Month)
 	}
 	return []string{c.Month}, nil

@@ -8,7 +8,6 @@ import (
 	"github.com/alicebob/miniredis/v2"
 
 	"tierline.app/server/internal/catalog"
-	"tierline.app/server/internal/offersync"
 	"tierline.app/server/internal/offersync/offersynctest"
 	"tierline.app/server/internal/postgres/postgrestest"
 )
@@ -54,7 +53,7 @@ func TestSyncRejectsInvalidMonth(t *testing.T) {
 func TestWorkerSyncsNextMonthAtStart(t *testing.T) {
 	t.Parallel()
 	database, source := postgrestest.New(t), offersynctest.NewSource(t)
-	source.PublishChart(catalog.FormatChartCode(offersync.ListCurrentMonths(time.Now())[1], "C"))
+	source.PublishChart(catalog.FormatChartCode(catalog.ListCurrentMonths(time.Now())[1], "C"))
 
 	startCommand(t, append(newSyncEnviron(t, database, source), "REDIS_URL=redis://"+miniredis.RunT(t).Addr()), "worker")
 

@@ -14,10 +14,7 @@ import (
 	"tierline.app/server/internal/postgres"
 )
 
-const (
-	maxClassLength = 40
-	maxGuestLimit  = 20
-)
+const maxClassLength = 40
 
 var correctionNotices = map[string]string{
 	"saved":  "Saved. It applies to the sailings already imported too.",
@@ -42,7 +39,7 @@ type unknownValue struct {
 }
 
 func (c *console) loadCorrectionsPage(ctx context.Context) (correctionsPage, error) {
-	page := correctionsPage{Regions: catalog.Regions(), MaxClassLength: maxClassLength, MaxGuestLimit: maxGuestLimit}
+	page := correctionsPage{Regions: catalog.Regions(), MaxClassLength: maxClassLength, MaxGuestLimit: catalog.MaxGuestLimit}
 	reference, err := c.DB.LoadReference(ctx)
 	if err != nil {
 		return page, err
@@ -135,8 +132,8 @@ func validateCorrection(correction postgres.Correction) string {
 	if class == "" || utf8.RuneCountInString(class) > maxClassLength || !utf8.ValidString(class) || strings.ContainsFunc(class, unicode.IsControl) {
 		return fmt.Sprintf("Enter a class of up to %d characters.", maxClassLength)
 	}
-	if correction.MaxGuests < 1 || correction.MaxGuests > maxGuestLimit {
-		return fmt.Sprintf("Enter from 1 to %d guests.", maxGuestLimit)
+	if correction.MaxGuests < 1 || correction.MaxGuests > catalog.MaxGuestLimit {
+		return fmt.Sprintf("Enter from 1 to %d guests.", catalog.MaxGuestLimit)
 	}
 	return ""
 }

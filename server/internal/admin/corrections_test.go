@@ -75,6 +75,17 @@ func TestItineraryCorrectionKeepsRegionOfKnownItinerary(t *testing.T) {
 	}
 }
 
+func TestItineraryCorrectionKeepsRegionOfKnownPort(t *testing.T) {
+	f := newCorrectionsFixture(t)
+
+	f.saveCorrection("itinerary", "Getaway", catalog.RegionHawaii, "")
+
+	version := catalog.SailingVersion{Itinerary: "Weekend Getaway", DeparturePort: "Sydney"}
+	if actual := f.resolveSailing(version).Region; actual != catalog.RegionAustralia {
+		t.Errorf("region = %q, expected %q", actual, catalog.RegionAustralia)
+	}
+}
+
 func TestInvalidCorrectionNamesItsFault(t *testing.T) {
 	f := newCorrectionsFixture(t)
 

@@ -4,7 +4,6 @@ import (
 	"net/http"
 
 	"tierline.app/server/internal/catalog"
-	"tierline.app/server/internal/offersync"
 	"tierline.app/server/internal/postgres"
 )
 
@@ -26,7 +25,7 @@ func (c *console) showCoverage(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	months := offersync.ListCurrentMonths(c.Now())
+	months := catalog.ListCurrentMonths(c.Now())
 	page := coveragePage{
 		CurrentMonth: summarizeMonth(inventory, months[0]),
 		NextMonth:    summarizeMonth(inventory, months[1]),

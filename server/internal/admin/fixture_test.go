@@ -119,9 +119,8 @@ func (f *fixture) getSessionCookie() *http.Cookie {
 
 func (f *fixture) importFile(name string, content []byte) {
 	f.t.Helper()
-	files, err := filestore.NewDirectory(f.t.TempDir())
-	f.requireNoError(err)
-	_, err = importer.New(f.database.DB, files).Import(f.t.Context(), name, content, importer.Options{Source: importer.SourceCommand})
+	files := filestore.NewDirectory(f.t.TempDir())
+	_, err := importer.New(f.database.DB, files).Import(f.t.Context(), name, content, importer.Options{Source: importer.SourceCommand})
 	f.requireNoError(err)
 }
 

@@ -15,7 +15,7 @@ import (
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
 
-	"tierline.app/server/internal/offersync"
+	"tierline.app/server/internal/catalog"
 )
 
 //go:embed templates
@@ -42,7 +42,7 @@ func parsePageTemplates() map[string]*template.Template {
 	shared := template.Must(template.New("").Funcs(template.FuncMap{
 		"formatNumber":     formatNumber,
 		"formatCount":      formatCount,
-		"formatMonthName":  offersync.FormatMonthName,
+		"formatMonthName":  catalog.FormatMonthName,
 		"formatScreenName": formatScreenName,
 		"formatTime":       func(instant time.Time) string { return instant.UTC().Format("Jan 2, 2006, 15:04 UTC") },
 	}).ParseFS(templateFiles, "templates/*.gohtml"))

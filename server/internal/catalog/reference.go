@@ -11,6 +11,8 @@ const (
 	Other = "Other"
 	// DefaultMaxGuests is the guest limit of an unknown ship.
 	DefaultMaxGuests = 4
+	// MaxGuestLimit is the highest guest limit that a file or a correction may state.
+	MaxGuestLimit = 20
 )
 
 // The regions that a sailing can have, besides Other.
@@ -69,6 +71,8 @@ type Port struct {
 type RegionRule struct {
 	Keyword string `json:"keyword"`
 	Region  string `json:"region"`
+	// IsFallback limits the rule to sailings that no other rule and no port gives a region.
+	IsFallback bool `json:"isFallback"`
 }
 
 //go:embed default_reference.json

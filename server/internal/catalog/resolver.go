@@ -11,8 +11,8 @@ import (
 type Resolver struct {
 	shipsBySlug map[string]Ship
 	portsBySlug map[string]Port
-	// regionRules hold each keyword in the form that formatWords returns.
-	regionRules []RegionRule
+	// The rules hold each keyword in the form that formatWords returns.
+	regionRules, fallbackRules []RegionRule
 }
 
 // NewResolver indexes reference.
@@ -31,9 +31,14 @@ func NewResolver(reference Reference) *Resolver {
 		resolver.portsBySlug[Slugify(port.Name)] = port
 	}
 	for _, rule := range reference.RegionRules {
-		// A keyword with an empty slug would match every itinerary.
-		if Slugify(rule.Keyword) != "" {
-			resolver.regionRules = append(resolver.regionRules, RegionRule{Keyword: formatWords(rule.Keyword), Region: rule.Region})
+		rule.Keyword = formatWords(rule.Keyword)
+		switch {
+		case rule.Keyword == formatWords(""):
+			// An empty keyword would match every itinerary.
+		case rule.IsFallback:
+			resolver.fallbackRules = append(resolver.fallbackRules, rule)
+		default:
+			resolver.regionRules = append(resolver.regionRules, rule)
 		}
 	}
 	return resolver
@@ -64,17 +69,28 @@ func (r *Resolver) ResolvePort(name string) (port Port, isKnown bool) {
 }
 
 // ResolveRegion returns the region of the first rule that matches itinerary,
-// else the region of the port called portName, else Other.
+// else the region of the port called portName, else that of the first fallback
+// rule that matches, else Other.
 func (r *Resolver) ResolveRegion(itinerary, portName string) (region string, isKnown bool) {
 	words := formatWords(itinerary)
-	for _, rule := range r.regionRules {
+	region = matchRegionRules(r.regionRules, words)
+	if region == Other {
+		port, _ := r.ResolvePort(portName)
+		region = cmp.Or(port.Region, Other)
+	}
+	if region == Other {
+		region = matchRegionRules(r.fallbackRules, words)
+	}
+	return region, region != Other
+}
+
+func matchRegionRules(rules []RegionRule, words string) (region string) {
+	for _, rule := range rules {
 		if strings.Contains(words, rule.Keyword) {
-			return rule.Region, true
+			return rule.Region
 		}
 	}
-	port, _ := r.ResolvePort(portName)
-	region = cmp.Or(port.Region, Other)
-	return region, region != Other
+	return Other
 }
 
 // ResolveSailing returns version as the API serves it.

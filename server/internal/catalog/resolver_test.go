@@ -19,8 +19,11 @@ func TestPortSpellingsResolveToOnePort(t *testing.T) {
 
 func TestRegionComesFromTheFirstKeywordThenThePort(t *testing.T) {
 	for _, testCase := range []struct{ itinerary, port, expected string }{
-		{"Spain & Bermuda Transatlanighti", "Miami", RegionOceanCrossing},
-		{"Perfect Day Cococay & East Carib", "Miami", RegionCaribbean},
+		{"Bermuda & Spain Transatlanic", "Miami", RegionOceanCrossing},
+		{"Portugal & Spain", "Southampton", RegionMediterranean},
+		{"Spanish Coast", "Southampton", RegionMediterranean},
+		{"Weekend In France", "Southampton", RegionNorthernEurope},
+		{"Perfect Day & South Carib", "Miami", RegionCaribbean},
 		{"Perfect Day Getaway", "Miami", RegionBahamas},
 		{"Getaway", "Sydney, Australia", RegionAustralia},
 		{"Kabali Getaway", "Atlantis", Other},

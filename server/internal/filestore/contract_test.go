@@ -3,6 +3,7 @@ package filestore_test
 import (
 	"bytes"
 	"errors"
+	"path/filepath"
 	"sync"
 	"testing"
 
@@ -14,11 +15,7 @@ const key = "offers/2607C05.pdf"
 
 func TestDirectory(t *testing.T) {
 	runContract(t, func(t *testing.T) filestore.Store {
-		store, err := filestore.NewDirectory(t.TempDir())
-		if err != nil {
-			t.Fatal(err)
-		}
-		return store
+		return filestore.NewDirectory(filepath.Join(t.TempDir(), "absent"))
 	})
 }
 

@@ -14,13 +14,9 @@ type Directory struct {
 	root string
 }
 
-// NewDirectory returns a Store that keeps its files under root, which it creates if needed.
-func NewDirectory(root string) (*Directory, error) {
-	if err := os.MkdirAll(root, 0o750); err != nil {
-		return nil, fmt.Errorf("create file directory %q: %w", root, err)
-	}
-	return &Directory{root: root}, nil
-}
+// NewDirectory returns a Store that keeps its files under root. The first Put
+// creates root, so a process that only reads needs no write permission.
+func NewDirectory(root string) *Directory { return &Directory{root: root} }
 
 // Put implements Store.
 func (d *Directory) Put(_ context.Context, key string, content []byte) error {

@@ -3,18 +3,22 @@ package httpapi
 import (
 	"context"
 	"encoding/json"
+	"io"
 	"net/http"
 	"time"
 
 	"tierline.app/server/internal/api"
 )
 
-const analyticsTimeout = time.Second
+// analyticsTimeout matters only until the watcher notices an outage.
+const analyticsTimeout = 2 * time.Second
 
 func (s *server) RecordScreenView(w http.ResponseWriter, r *http.Request) {
 	var view api.ScreenView
-	if err := json.NewDecoder(r.Body).Decode(&view); err != nil {
-		writeProblem(w, http.StatusBadRequest, "the request body is not a JSON object")
+	// The validator has read the body into memory, but checks only its first JSON value.
+	body, _ := io.ReadAll(r.Body)
+	if err := json.Unmarshal(body, &view); err != nil {
+		writeProblem(w, http.StatusBadRequest, "the request body is not one JSON object")
 		return
 	}
 	if s.Catalog.IsStale() {

@@ -40,6 +40,12 @@ func TestAnalyticsRejectsAnInvalidEvent(t *testing.T) {
 	assertEqual(t, 0, postgrestest.QueryValue[int](t, f.database, `SELECT count(*) FROM screen_views`))
 }
 
+func TestAnalyticsRejectsTextAfterTheEvent(t *testing.T) {
+	f := newFixture(t)
+
+	assertProblem(t, f.postAnalytics(findScreenView+`{"points":1200}`), http.StatusBadRequest, "one JSON object")
+}
+
 func TestAnalyticsLimitsTheBodyTo4KB(t *testing.T) {
 	f := newFixture(t)
 	largestBody := findScreenView + strings.Repeat(" ", 4096-len(findScreenView))

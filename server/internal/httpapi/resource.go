@@ -5,6 +5,7 @@ import (
 	"strconv"
 	"strings"
 
+	"tierline.app/server/internal/httpserver"
 	"tierline.app/server/internal/snapshot"
 )
 
@@ -35,7 +36,7 @@ func writeResource(w http.ResponseWriter, r *http.Request, resource *snapshot.Re
 	body := getBody()
 	header["Content-Type"] = jsonContentType
 	header["Content-Length"] = []string{strconv.Itoa(len(body))}
-	_, _ = w.Write(body)
+	httpserver.WriteBody(w, r, body)
 }
 
 // matchesETag applies RFC 9110's weak comparison to a list of ETags.

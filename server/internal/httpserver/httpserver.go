@@ -58,6 +58,7 @@ func serve(ctx context.Context, listener net.Listener, handler http.Handler, log
 				connections.Done()
 			}
 		},
+		ConnContext:       addConnectionToContext,
 		ReadHeaderTimeout: limits.readHeader,
 		ReadTimeout:       limits.read,
 		WriteTimeout:      limits.write,
@@ -72,7 +73,7 @@ func serve(ctx context.Context, listener net.Listener, handler http.Handler, log
 		_ = listener.Close()
 	})
 	defer stopClosing()
-	if err := server.Serve(listener); !isDraining.Load() {
+	if err := server.Serve(corkableListener{listener}); !isDraining.Load() {
 		return fmt.Errorf("serve on %s: %w", listener.Addr(), err)
 	}
 

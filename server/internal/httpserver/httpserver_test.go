@@ -8,6 +8,7 @@ import (
 	"net"
 	"net/http"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 )
@@ -119,6 +120,52 @@ func TestShutdownAnswersARequestThatArrivesOnAnAcceptedConnection(t *testing.T) 
 
 	if closesConnection := s.assertStatus(http.StatusOK); !closesConnection {
 		t.Error("expected the response to close the connection")
+	}
+}
+
+func TestShutdownUnderLoadDropsNoRequest(t *testing.T) {
+	const clientCount = 16
+	s := startServer(t, timeouts{drain: testTimeout, shutdown: testTimeout}, respondOK)
+	s.connection.Close()
+	var clients, firstResponses sync.WaitGroup
+	for range clientCount {
+		connection, err := net.Dial("tcp", s.listener.Addr().String())
+		if err != nil {
+			t.Fatal(err)
+		}
+		<-s.listener.accepted
+		firstResponses.Add(1)
+		clients.Go(func() {
+			defer connection.Close()
+			if err := requestUntilClosed(connection, sync.OnceFunc(firstResponses.Done)); err != nil {
+				t.Error(err)
+			}
+		})
+	}
+	firstResponses.Wait()
+
+	s.beginShutdown()
+
+	clients.Wait()
+	if err := <-s.result; err != nil {
+		t.Error(err)
+	}
+}
+
+// requestUntilClosed sends one request after another until a response closes the connection.
+func requestUntilClosed(connection net.Conn, onAttempt func()) error {
+	reader := bufio.NewReader(connection)
+	for {
+		// A failed write also fails the read.
+		_, _ = io.WriteString(connection, getRequest)
+		response, err := http.ReadResponse(reader, nil)
+		onAttempt()
+		if err != nil {
+			return err
+		}
+		if err := response.Body.Close(); err != nil || response.Close {
+			return err
+		}
 	}
 }
 

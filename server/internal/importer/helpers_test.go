@@ -38,10 +38,7 @@ func newFixture(t *testing.T) *fixture {
 	if err := f.database.SeedReference(t.Context(), catalog.Reference{Ships: ships}); err != nil {
 		t.Fatal(err)
 	}
-	var err error
-	if f.files, err = filestore.NewDirectory(f.storageDirectory); err != nil {
-		t.Fatal(err)
-	}
+	f.files = filestore.NewDirectory(f.storageDirectory)
 	f.Importer = importer.New(f.database.DB, f.files)
 	return f
 }

@@ -6,6 +6,8 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"slices"
+	"strings"
 
 	"tierline.app/server/internal/catalog"
 	"tierline.app/server/internal/filestore"
@@ -33,6 +35,8 @@ type Options struct {
 	Source Source
 	// DryRun reports the outcome but stores nothing, not even a history entry.
 	DryRun bool
+	// ExpectedCode, if set, rejects a file that holds any other chart or offer.
+	ExpectedCode string
 }
 
 // Import imports content, the file called name, and records the outcome in the
@@ -68,17 +72,21 @@ func (i *Importer) prepareFile(ctx context.Context, file File, resolver *catalog
 	if err != nil {
 		return preparedFile{}, err
 	}
+	codes := listCodes(document)
+	if options.ExpectedCode != "" && !slices.Equal(codes, []string{options.ExpectedCode}) {
+		return rejectFile(file, fmt.Errorf("the file holds a code other than %s: %s", options.ExpectedCode, strings.Join(codes, ", "))), nil
+	}
 	prepared := preparedFile{document: *document, report: Report{
 		FileName: file.Name,
 		Status:   StatusUnchanged,
-		Codes:    listCodes(document),
+		Codes:    codes,
 		Warnings: append(document.Warnings, describeUnknownValues(document, resolver)...),
 	}}
 	if document.Format != offerfile.FormatPDF {
 		return prepared, nil
 	}
 	digest := sha256.Sum256(content)
-	prepared.pdfName = fmt.Sprintf("%s-%x.pdf", prepared.report.Codes[0], digest[:16])
+	prepared.pdfName = fmt.Sprintf("%s-%x.pdf", codes[0], digest[:16])
 	if options.DryRun {
 		return prepared, nil
 	}
@@ -120,5 +128,5 @@ func (i *Importer) storeFile(ctx context.Context, file preparedFile, options Opt
 	if options.DryRun {
 		return merger.report, nil
 	}
-	return merger.report, tx.Commit(ctx, merger.report.toRecord(options.Source))
+	return merger.report, tx.Commit(ctx, merger.report.ToRecord(options.Source))
 }

@@ -57,7 +57,8 @@ func (r Report) String() string {
 	return strings.Join(append([]string{line}, r.Warnings...), "; warning: ")
 }
 
-func (r Report) toRecord(source Source) postgres.ImportRecord {
+// ToRecord returns the report as an entry of the import history.
+func (r Report) ToRecord(source Source) postgres.ImportRecord {
 	return postgres.ImportRecord{
 		Source:          string(source),
 		FileName:        r.FileName,

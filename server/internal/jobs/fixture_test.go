@@ -74,8 +74,7 @@ type fixture struct {
 func newFixture(t *testing.T) *fixture {
 	t.Parallel()
 	f := &fixture{t: t, database: postgrestest.New(t), source: offersynctest.NewSource(t), mailer: &fakeMailer{}}
-	directory, err := filestore.NewDirectory(t.TempDir())
-	f.requireNoError(err)
+	directory := filestore.NewDirectory(t.TempDir())
 	f.files = &failingStore{Store: directory}
 	source, err := offersync.NewSource(f.source.URL, offersync.DefaultDownloadTimeout)
 	f.requireNoError(err)

@@ -8,8 +8,8 @@ import (
 
 	"github.com/hibiken/asynq"
 
+	"tierline.app/server/internal/catalog"
 	"tierline.app/server/internal/mailer"
-	"tierline.app/server/internal/offersync"
 	"tierline.app/server/internal/postgres"
 )
 
@@ -20,7 +20,7 @@ type mailContent struct {
 }
 
 func composeArrivalMail(month string, inventory postgres.Inventory) mailContent {
-	monthName := offersync.FormatMonthName(month)
+	monthName := catalog.FormatMonthName(month)
 	var body strings.Builder
 	fmt.Fprintf(&body, "Players can now see the offers for %s.\n", monthName)
 	for _, chart := range inventory.ListMonthCharts(month) {
@@ -30,7 +30,7 @@ func composeArrivalMail(month string, inventory postgres.Inventory) mailContent 
 }
 
 func composeMissingChartMail(month string) mailContent {
-	monthName := offersync.FormatMonthName(month)
+	monthName := catalog.FormatMonthName(month)
 	return mailContent{
 		subject: monthName + " has no chart",
 		body: monthName + " has begun, and the catalog has no chart for it. Until it does, players see a preview from an earlier chart.\n\n" +

@@ -8,12 +8,13 @@ import (
 
 	"github.com/hibiken/asynq"
 
+	"tierline.app/server/internal/catalog"
 	"tierline.app/server/internal/importer"
 	"tierline.app/server/internal/offersync"
 )
 
 func (w *Worker) runSync(ctx context.Context, _ *asynq.Task) error {
-	months := offersync.ListCurrentMonths(w.Now())
+	months := catalog.ListCurrentMonths(w.Now())
 	var syncError error
 	if w.Syncer != nil {
 		syncError = w.syncMonths(ctx, months)

@@ -36,8 +36,5 @@ func (w *Worker) importUpload(ctx context.Context, task *asynq.Task) error {
 			return err
 		}
 	}
-	return w.DB.FinishUpload(ctx, uploadID, postgres.ImportRecord{
-		Status: string(report.Status), Codes: report.Codes, Warnings: report.Warnings, RejectionReason: report.RejectionReason,
-		AddedCount: report.AddedCount, UpdatedCount: report.UpdatedCount, RemovedCount: report.RemovedCount,
-	})
+	return w.DB.FinishUpload(ctx, uploadID, report.ToRecord(importer.SourceUpload))
 }

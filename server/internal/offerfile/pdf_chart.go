@@ -28,16 +28,19 @@ type chartLabels struct {
 }
 
 // labelLayouts measure the distance from a code to points in each known
-// arrangement: beside, below and above. They return +Inf for another arrangement.
+// arrangement: right, below, above and left. They return +Inf for another arrangement.
 var labelLayouts = []func(code, points fragment) float64{
-	func(code, points fragment) float64 {
-		if !code.isOnBaseline(points.y) || points.left < code.left {
-			return math.Inf(1)
-		}
-		return points.left - code.left
-	},
+	measureDistanceRight,
 	measureDistanceBelow,
 	func(code, points fragment) float64 { return measureDistanceBelow(points, code) },
+	func(code, points fragment) float64 { return measureDistanceRight(points, code) },
+}
+
+func measureDistanceRight(left, right fragment) float64 {
+	if !left.isOnBaseline(right.y) || right.left < left.left {
+		return math.Inf(1)
+	}
+	return right.left - left.left
 }
 
 func measureDistanceBelow(upper, lower fragment) float64 {

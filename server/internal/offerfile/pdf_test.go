@@ -136,6 +136,7 @@ func TestChartPDFRanksTiersByThreshold(t *testing.T) {
 		"points below": offerfiletest.WriteChartPDF("2607C", chartTiers),
 		"points above": writeGridPDF([]string{"40,000 Points", "9,000 Points"}, []string{"2607CVIP2", "2607C02A"}, []string{"15,000 Points"}, []string{"2607C02"}),
 		"table":        writeGridPDF([]string{"Offer Code", "Points"}, []string{"2607CVIP2", "40,000"}, []string{"2607C02A", "9000"}, []string{"2607C02", "15,000"}),
+		"points first": writeGridPDF([]string{"Points", "Offer Code"}, []string{"40,000", "2607CVIP2"}, []string{"9000", "2607C02A"}, []string{"15,000", "2607C02"}),
 		"one label":    writeGridPDF([]string{"2607CVIP2 - 40,000 Points"}, []string{"2607C02A: 9,000 pts"}, []string{"2607C02 15000 POINTS"}),
 	} {
 		t.Run(name, func(t *testing.T) { assertEqual(t, expectedCharts, readDocument(t, "chart.pdf", data).Charts) })

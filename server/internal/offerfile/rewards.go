@@ -37,7 +37,7 @@ var (
 	cabinSuffixPattern = regexp.MustCompile(`(?i) (?:stateroom|cabin|room)$`)
 
 	// The first of a guest count and a discount in the text decides the offer type.
-	offerTypePattern = regexp.MustCompile(`(?i)(?:\bfor |^)([1-9]|one|two|three|four)(?:$|[ +]|,\D)|\b(?:off|discount|discounted|savings?)\b`)
+	offerTypePattern = regexp.MustCompile(`(?i)(?:\bfor |^)([1-9]|one|two|three|four)(?:$|[ +]|,\D)|\b(?:off|discount|discounted|reduced|save|savings?)\b`)
 
 	amountPattern         = regexp.MustCompile(`(?i)\d(?:[\d,.'’]*\d)?(?: \d{3}\b)*(?:k\b| ?%)?`)
 	bareAmountPattern     = regexp.MustCompile(`(?i)^(?:usd? ?)?\$? ?\d[\d,. '’]*(?:\$|usd)?$`)

@@ -58,12 +58,12 @@ func TestCSVChartRanksTiersByThreshold(t *testing.T) {
 
 func TestPlayerColumnsDoNotReachTheDocument(t *testing.T) {
 	table := newListTable(3)
-	withPlayer := table.WithColumn("Profile", "player1").WithColumn("Expires", "04/25/26").WithColumn("Points", "1,760").WithColumn("Balcony", "$327")
+	withPlayer := table.WithColumn("Profile", "A. Player").WithColumn("Expires", "05/19/26").WithColumn("Points", "1,760").WithColumn("Balcony", "$410")
 	assertEqual(t, readTable(t, table), readTable(t, withPlayer))
 }
 
 func TestNoteOrTotalIsSkippedWithAWarning(t *testing.T) {
-	for _, row := range []string{"Exported by player1", "Total,,,,,,,1500,125"} {
+	for _, row := range []string{"Exported by A. Player", "Total,,,,,,,1500,125"} {
 		document := readDocument(t, "list.csv", append(offerfiletest.WriteCSV(newListTable(2)), row...))
 		assertEqual(t, []string{"row 4 is skipped as a note or total: it has no offer code"}, document.Warnings)
 	}

@@ -17,7 +17,6 @@ import (
 
 const (
 	maxNights         = 365
-	maxGuestCount     = 20
 	maxShipSlugLength = 100
 )
 
@@ -131,7 +130,7 @@ func parseMaxGuests(text string) (int, error) {
 	if isBlank(text) {
 		return 0, nil
 	}
-	return parseWholeNumber(guestsSuffixPattern.ReplaceAllString(text, ""), 1, maxGuestCount)
+	return parseWholeNumber(guestsSuffixPattern.ReplaceAllString(text, ""), 1, catalog.MaxGuestLimit)
 }
 
 // isBlank reports whether an optional cell is empty or holds a placeholder such as "-" or "N/A".

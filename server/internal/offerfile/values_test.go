@@ -78,7 +78,7 @@ func TestOfferTypeGivesTheCoveredGuestCount(t *testing.T) {
 	for text, expected := range map[string]int{
 		"Cruise Fare For 1 Guest": 1, "Cruise fare for 2 guests": 2, "2 Guests": 2, "2": 2, "Room for Two": 2,
 		"Cruise Fare for One + Discounted Guest": 1, "$250 Off Your Choice of Room": 0, "$250 Off Cruise Fare For 2": 0,
-		"1,000 Off Your Choice of Room": 0,
+		"1,000 Off Your Choice of Room": 0, "Save $250 For 2 Guests": 0, "Reduced Fare For Two": 0,
 	} {
 		if actual := readCell(t, "Offer Type", text).Reward.CoveredGuestCount; expected != actual {
 			t.Errorf("%q: expected %d, actual %d", text, expected, actual)

@@ -6,14 +6,11 @@ import (
 	"context"
 	"crypto/sha256"
 	"errors"
-	"fmt"
-	"slices"
 
 	"golang.org/x/sync/errgroup"
 
 	"tierline.app/server/internal/catalog"
 	"tierline.app/server/internal/importer"
-	"tierline.app/server/internal/offerfile"
 	"tierline.app/server/internal/postgres"
 )
 
@@ -115,7 +112,9 @@ func (s *Syncer) syncFile(ctx context.Context, code string, options Options) (Re
 	// The digest covers sources that ignore conditional requests.
 	digest := sha256.Sum256(downloaded.content)
 	if !bytes.Equal(digest[:], previous.SHA256) {
-		if report, err = s.importFile(ctx, code, downloaded.content); err != nil {
+		// ExpectedCode keeps a list that is published under the wrong name from replacing another tier's list.
+		importOptions := importer.Options{Source: importer.SourceSync, ExpectedCode: code}
+		if report, err = s.importer.Import(ctx, report.FileName, downloaded.content, importOptions); err != nil {
 			return Result{}, err
 		}
 	}
@@ -127,22 +126,4 @@ func (s *Syncer) syncFile(ctx context.Context, code string, options Options) (Re
 		SHA256:          digest[:],
 		RejectionReason: report.RejectionReason,
 	})
-}
-
-// importFile rejects a file that does not hold code, so that a list published
-// under the wrong name cannot replace another tier's list.
-func (s *Syncer) importFile(ctx context.Context, code string, content []byte) (report importer.Report, err error) {
-	file := importer.NewFile(formatFileName(code), content)
-	// The importer reports why a file cannot be read.
-	if document, err := offerfile.Read(ctx, file.Name, content); err == nil && !hasCode(document, code) {
-		file.Read = func() ([]byte, error) { return nil, fmt.Errorf("the file holds a code other than %s", code) }
-	}
-	err = s.importer.ImportAll(ctx, []importer.File{file}, importer.Options{Source: importer.SourceSync},
-		func(result importer.Report) { report = result })
-	return report, err
-}
-
-func hasCode(document *offerfile.Document, code string) bool {
-	return slices.ContainsFunc(document.Charts, func(chart catalog.Chart) bool { return chart.Code == code }) ||
-		slices.ContainsFunc(document.Offers, func(offer offerfile.Offer) bool { return offer.Code.Code == code })
 }

@@ -46,7 +46,8 @@ type download struct {
 func NewSource(baseURL string, downloadTimeout time.Duration) (*Source, error) {
 	parsedURL, err := url.Parse(baseURL)
 	if err != nil || parsedURL.Host == "" || (parsedURL.Scheme != "https" && parsedURL.Scheme != "http") {
-		return nil, fmt.Errorf("source URL %q is not an absolute http or https URL", baseURL)
+		// baseURL is omitted because it can hold a password.
+		return nil, errors.New("expected an http:// or https:// URL")
 	}
 	return &Source{
 		baseURL: parsedURL,

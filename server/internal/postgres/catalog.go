@@ -38,7 +38,7 @@ func (db *DB) LoadCatalog(ctx context.Context, previous *Catalog) (*Catalog, err
 	var loaded Catalog
 	err := db.readConsistently(ctx, func(tx pgx.Tx) (err error) {
 		if err = tx.QueryRow(ctx, selectCatalogRevision).Scan(&loaded.Revision); err != nil {
-			return err
+			return explainMissingSchema(err)
 		}
 		if loaded.Reference, err = loadReference(ctx, tx); err != nil {
 			return err
@@ -50,7 +50,7 @@ func (db *DB) LoadCatalog(ctx context.Context, previous *Catalog) (*Catalog, err
 		return err
 	})
 	if err != nil {
-		return nil, fmt.Errorf("load catalog: %w", explainMissingSchema(err))
+		return nil, fmt.Errorf("load catalog: %w", err)
 	}
 	return &loaded, nil
 }
@@ -76,14 +76,4 @@ func loadOffers(ctx context.Context, tx pgx.Tx, previous *Catalog) ([]Offer, err
 		}
 	}
 	return offers, loadRows(ctx, tx, changedOffers)
-}
-
-// ListCodes returns the codes of the stored charts and offer lists.
-func (db *DB) ListCodes(ctx context.Context) ([]string, error) {
-	var codes []string
-	err := db.pool.QueryRow(ctx, `SELECT ARRAY(SELECT code FROM charts UNION SELECT code FROM offers ORDER BY code)`).Scan(&codes)
-	if err != nil {
-		return nil, fmt.Errorf("list codes: %w", err)
-	}
-	return codes, nil
 }

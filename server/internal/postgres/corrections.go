@@ -19,10 +19,6 @@ const (
 	CorrectionKindItinerary CorrectionKind = "itinerary"
 )
 
-// An operator's itinerary rule follows every seeded rule, so that a vague
-// itinerary such as "Getaway" cannot override "Bahamas Getaway".
-const correctionRulePosition = 1_000_000
-
 // Correction is a row of reference data that an operator added.
 type Correction struct {
 	Kind CorrectionKind
@@ -44,8 +40,9 @@ func (db *DB) SaveCorrection(ctx context.Context, correction Correction) (err er
 		_, err = db.pool.Exec(ctx, `INSERT INTO ports (name, region) VALUES ($1, $2)
 			ON CONFLICT (name) DO UPDATE SET region = $2`, correction.Name, correction.Value)
 	case CorrectionKindItinerary:
-		_, err = db.pool.Exec(ctx, `INSERT INTO region_rules (keyword, region, position) VALUES ($1, $2, $3)
-			ON CONFLICT (keyword) DO UPDATE SET region = $2`, correction.Name, correction.Value, correctionRulePosition)
+		// As a fallback, a vague itinerary such as "Getaway" cannot change the region of "Sydney Getaway".
+		_, err = db.pool.Exec(ctx, `INSERT INTO region_rules (keyword, region, is_fallback) VALUES ($1, $2, true)
+			ON CONFLICT (keyword) DO UPDATE SET region = $2`, correction.Name, correction.Value)
 	}
 	if err != nil {
 		return fmt.Errorf("save correction of %s %q: %w", correction.Kind, correction.Name, err)
@@ -73,7 +70,7 @@ const (
 
 // ListCorrections returns the ships, ports and itineraries that operators added, in that order.
 func (db *DB) ListCorrections(ctx context.Context) ([]Correction, error) {
-	corrections, err := listRows(ctx, db, pgx.RowToStructByPos[Correction], `
+	corrections, err := queryStructs[Correction](ctx, db.pool, `
 		SELECT 'ship' AS kind, name, class, max_guests FROM ships WHERE `+isAddedShip+`
 		UNION ALL SELECT 'port', name, region, 0 FROM ports WHERE `+isAddedPort+`
 		UNION ALL SELECT 'itinerary', keyword, region, 0 FROM region_rules WHERE `+isAddedRule+`
@@ -87,7 +84,7 @@ func (db *DB) ListCorrections(ctx context.Context) ([]Correction, error) {
 // ListSailingRoutes returns each distinct combination of ship, departure port
 // and itinerary in the catalog. The versions' other fields are zero.
 func (db *DB) ListSailingRoutes(ctx context.Context) ([]catalog.SailingVersion, error) {
-	versions, err := listRows(ctx, db, pgx.RowToStructByNameLax[catalog.SailingVersion],
+	versions, err := queryRows(ctx, db.pool, pgx.RowToStructByNameLax[catalog.SailingVersion],
 		`SELECT DISTINCT ship, departure_port, itinerary FROM rewards ORDER BY ship, departure_port, itinerary`)
 	if err != nil {
 		return nil, fmt.Errorf("list sailing routes: %w", err)

@@ -4,8 +4,6 @@ import (
 	"context"
 	"fmt"
 	"time"
-
-	"github.com/jackc/pgx/v5"
 )
 
 // ImportEntry is a stored import or upload.
@@ -29,7 +27,7 @@ type ImportFilter struct {
 
 // ListImports returns the entries that match filter, newest first.
 func (db *DB) ListImports(ctx context.Context, filter ImportFilter) ([]ImportEntry, error) {
-	entries, err := listRows(ctx, db, pgx.RowToStructByPos[ImportEntry], `
+	entries, err := queryStructs[ImportEntry](ctx, db.pool, `
 		SELECT id::text, imported_at, source, `+importOutcomeColumns+` FROM imports
 		WHERE ($1 = '' OR $1 = ANY(codes)) AND ($2 = '' OR status = $2)
 			AND (NOT $3 OR warnings <> '{}') AND ($4::bigint = 0 OR id < $4)

@@ -75,7 +75,7 @@ func (db *DB) LoadInventory(ctx context.Context) (inventory Inventory, err error
 		return err
 	})
 	if err != nil {
-		return Inventory{}, fmt.Errorf("load inventory: %w", explainMissingSchema(err))
+		return Inventory{}, fmt.Errorf("load inventory: %w", err)
 	}
 	return inventory, nil
 }

@@ -52,7 +52,7 @@ func (db *DB) applyMigrations() error {
 
 // explainMissingSchema adds the remedy to an error that an unmigrated database causes.
 func explainMissingSchema(err error) error {
-	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok && pgErr.Code == pgerrcode.UndefinedTable {
+	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok && (pgErr.Code == pgerrcode.UndefinedTable || pgErr.Code == pgerrcode.UndefinedColumn) {
 		return fmt.Errorf("%w; run `tierline migrate` first", err)
 	}
 	return err

@@ -46,3 +46,15 @@ func TestAnUnmigratedDatabaseNamesTheMigrateCommand(t *testing.T) {
 		t.Errorf("error = %v, expected it to name tierline migrate", err)
 	}
 }
+
+func TestAnOutdatedSchemaNamesTheMigrateCommand(t *testing.T) {
+	t.Parallel()
+	database := postgrestest.New(t)
+	database.Exec(t, `ALTER TABLE ships DROP COLUMN class`)
+
+	_, err := database.LoadReference(t.Context())
+
+	if err == nil || !strings.Contains(err.Error(), "tierline migrate") {
+		t.Errorf("error = %v, expected it to name the migrate command", err)
+	}
+}

@@ -3,6 +3,8 @@ package postgres
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 	"unique"
 
@@ -43,17 +45,14 @@ const selectOffers = `SELECT code, coalesce(pdf_name, ''), revision::text FROM o
 
 // FindOffer returns the offer with code, or nil if there is none.
 func (tx *ImportTx) FindOffer(ctx context.Context, code string) (*Offer, error) {
-	offers, err := queryStructs[Offer](ctx, tx.tx, selectOffers+` WHERE code = $1`, code)
+	offer, err := findStruct[Offer](ctx, tx.tx, selectOffers+` WHERE code = $1`, code)
+	if offer != nil {
+		err = loadRows(ctx, tx.tx, map[string]*Offer{code: offer})
+	}
 	if err != nil {
 		return nil, fmt.Errorf("find offer %s: %w", code, err)
 	}
-	if len(offers) == 0 {
-		return nil, nil
-	}
-	if err := loadRows(ctx, tx.tx, map[string]*Offer{code: &offers[0]}); err != nil {
-		return nil, fmt.Errorf("load rows of offer %s: %w", code, err)
-	}
-	return &offers[0], nil
+	return offer, nil
 }
 
 // SaveOffer creates or replaces offer with its rows, under a new revision.
@@ -85,15 +84,11 @@ func (tx *ImportTx) SaveOffer(ctx context.Context, offer Offer) error {
 
 // loadRows appends its stored rows to each of offersByCode, in no particular order.
 func loadRows(ctx context.Context, tx pgx.Tx, offersByCode map[string]*Offer) error {
-	codes := make([]string, 0, len(offersByCode))
-	for code := range offersByCode {
-		codes = append(codes, code)
-	}
 	rows, err := tx.Query(ctx, `
 		SELECT offer_code, sailing_id, ship, departure_port, to_char(sail_date::timestamp, 'YYYY-MM-DD'), nights,
 			itinerary, max_guests, cabin_type, is_guarantee_cabin, covered_guest_count, free_play_usd,
 			onboard_credit_usd, offer_type_text
-		FROM rewards WHERE offer_code = ANY($1)`, codes)
+		FROM rewards WHERE offer_code = ANY($1)`, slices.Collect(maps.Keys(offersByCode)))
 	if err != nil {
 		return err
 	}

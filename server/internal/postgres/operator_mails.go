@@ -28,7 +28,7 @@ func (db *DB) QueueOperatorMails(ctx context.Context, eventKey, subject, body st
 // ListUnsentMailIDs returns the unsent mails, oldest first. It omits those
 // older than three days, whose content is out of date.
 func (db *DB) ListUnsentMailIDs(ctx context.Context) ([]string, error) {
-	ids, err := listRows(ctx, db, pgx.RowTo[string], `
+	ids, err := queryRows(ctx, db.pool, pgx.RowTo[string], `
 		SELECT id::text FROM operator_mails WHERE sent_at IS NULL AND created_at > now() - interval '3 days' ORDER BY created_at`)
 	if err != nil {
 		return nil, fmt.Errorf("list unsent mails: %w", err)
@@ -38,7 +38,7 @@ func (db *DB) ListUnsentMailIDs(ctx context.Context) ([]string, error) {
 
 // FindUnsentMail returns the mail with id, or nil if it was sent or its operator was removed.
 func (db *DB) FindUnsentMail(ctx context.Context, id string) (*OperatorMail, error) {
-	mail, err := findRow[OperatorMail](ctx, db, `
+	mail, err := findStruct[OperatorMail](ctx, db.pool, `
 		SELECT email, subject, body FROM operator_mails JOIN operators ON operators.id = operator_id
 		WHERE operator_mails.id = $1 AND sent_at IS NULL`, id)
 	if err != nil {

@@ -48,7 +48,7 @@ func (db *DB) DeleteOperator(ctx context.Context, email string) error {
 
 // FindOperator returns the operator with email, or nil if there is none.
 func (db *DB) FindOperator(ctx context.Context, email string) (*Operator, error) {
-	operator, err := findRow[Operator](ctx, db,
+	operator, err := findStruct[Operator](ctx, db.pool,
 		`SELECT id, email, password_hash FROM operators WHERE email = $1`, sanitizeText(email))
 	if err != nil {
 		return nil, fmt.Errorf("find operator: %w", err)
@@ -58,7 +58,7 @@ func (db *DB) FindOperator(ctx context.Context, email string) (*Operator, error)
 
 // ListOperatorEmails returns every operator's email in alphabetical order.
 func (db *DB) ListOperatorEmails(ctx context.Context) ([]string, error) {
-	emails, err := listRows(ctx, db, pgx.RowTo[string], `SELECT email FROM operators ORDER BY email`)
+	emails, err := queryRows(ctx, db.pool, pgx.RowTo[string], `SELECT email FROM operators ORDER BY email`)
 	if err != nil {
 		return nil, fmt.Errorf("list operators: %w", err)
 	}

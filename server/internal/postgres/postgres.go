@@ -68,15 +68,6 @@ func findRootCause(err error) error {
 	return err
 }
 
-// queryStructs maps the result's columns to T's fields by position.
-func queryStructs[T any](ctx context.Context, tx pgx.Tx, sql string, arguments ...any) ([]T, error) {
-	rows, err := tx.Query(ctx, sql, arguments...)
-	if err != nil {
-		return nil, err
-	}
-	return pgx.CollectRows(rows, pgx.RowToStructByPos[T])
-}
-
 // readConsistently runs read in a transaction whose queries all see the same commits.
 func (db *DB) readConsistently(ctx context.Context, read func(pgx.Tx) error) error {
 	return pgx.BeginTxFunc(ctx, db.pool, pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}, read)

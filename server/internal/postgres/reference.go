@@ -30,9 +30,9 @@ func (db *DB) SeedReference(ctx context.Context, reference catalog.Reference) er
 			"ports", port.Name, port.Aliases, port.Region)
 	}
 	for index, rule := range reference.RegionRules {
-		batch.Queue(recordSeed+`INSERT INTO region_rules (keyword, region, position)
-			SELECT key, $3, $4 FROM unseeded ON CONFLICT DO NOTHING`,
-			"region_rules", rule.Keyword, rule.Region, index+1)
+		batch.Queue(recordSeed+`INSERT INTO region_rules (keyword, region, position, is_fallback)
+			SELECT key, $3, $4, $5 FROM unseeded ON CONFLICT DO NOTHING`,
+			"region_rules", rule.Keyword, rule.Region, index+1, rule.IsFallback)
 	}
 	// A batch runs in one implicit transaction.
 	if err := db.pool.SendBatch(ctx, &batch).Close(); err != nil {
@@ -48,14 +48,14 @@ func (db *DB) LoadReference(ctx context.Context) (reference catalog.Reference, e
 		return err
 	})
 	if err != nil {
-		return reference, fmt.Errorf("load reference data: %w", explainMissingSchema(err))
+		return reference, fmt.Errorf("load reference data: %w", err)
 	}
 	return reference, nil
 }
 
 func loadReference(ctx context.Context, tx pgx.Tx) (reference catalog.Reference, err error) {
 	if err = tx.QueryRow(ctx, `SELECT facts FROM program`).Scan(&reference.Program); err != nil {
-		return reference, fmt.Errorf("read program.facts: %w", err)
+		return reference, fmt.Errorf("read program.facts: %w", explainMissingSchema(err))
 	}
 	if reference.Ships, err = queryStructs[catalog.Ship](ctx, tx,
 		`SELECT name, class, max_guests FROM ships ORDER BY id`); err != nil {
@@ -66,6 +66,6 @@ func loadReference(ctx context.Context, tx pgx.Tx) (reference catalog.Reference,
 		return reference, err
 	}
 	reference.RegionRules, err = queryStructs[catalog.RegionRule](ctx, tx,
-		`SELECT keyword, region FROM region_rules ORDER BY position, length(keyword) DESC, keyword`)
+		`SELECT keyword, region, is_fallback FROM region_rules ORDER BY position, length(keyword) DESC, keyword`)
 	return reference, err
 }

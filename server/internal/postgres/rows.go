@@ -6,21 +6,29 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-// listRows runs one query outside a transaction and converts each row with scanRow.
-func listRows[T any](ctx context.Context, db *DB, scanRow pgx.RowToFunc[T], sql string, arguments ...any) ([]T, error) {
-	rows, err := db.pool.Query(ctx, sql, arguments...)
-	if err != nil {
-		return nil, explainMissingSchema(err)
-	}
+// querier is the pool or a transaction.
+type querier interface {
+	Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error)
+}
+
+// queryRows converts each row of the result with scanRow.
+func queryRows[T any](ctx context.Context, source querier, scanRow pgx.RowToFunc[T], sql string, arguments ...any) ([]T, error) {
+	// CollectRows reports Query's error too.
+	rows, _ := source.Query(ctx, sql, arguments...)
 	values, err := pgx.CollectRows(rows, scanRow)
 	return values, explainMissingSchema(err)
 }
 
-// findRow maps the first row's columns to T's fields by position. It returns nil if there is no row.
-func findRow[T any](ctx context.Context, db *DB, sql string, arguments ...any) (*T, error) {
-	values, err := listRows(ctx, db, pgx.RowToAddrOfStructByPos[T], sql, arguments...)
+// queryStructs maps the result's columns to T's fields by position.
+func queryStructs[T any](ctx context.Context, source querier, sql string, arguments ...any) ([]T, error) {
+	return queryRows(ctx, source, pgx.RowToStructByPos[T], sql, arguments...)
+}
+
+// findStruct returns the first of queryStructs' results, or nil if there is none.
+func findStruct[T any](ctx context.Context, source querier, sql string, arguments ...any) (*T, error) {
+	values, err := queryStructs[T](ctx, source, sql, arguments...)
 	if err != nil || len(values) == 0 {
 		return nil, err
 	}
-	return values[0], nil
+	return &values[0], nil
 }

@@ -3,6 +3,7 @@ package postgres
 import (
 	"context"
 	"fmt"
+	"time"
 )
 
 // RecordScreenView adds one to screen's count for the current UTC day.
@@ -14,4 +15,25 @@ func (db *DB) RecordScreenView(ctx context.Context, screen string) error {
 		return fmt.Errorf("record view of screen %q: %w", screen, err)
 	}
 	return nil
+}
+
+// ScreenViewCount is the number of views of one screen on one UTC day.
+type ScreenViewCount struct {
+	Day       time.Time
+	Screen    string
+	ViewCount int
+}
+
+// ListScreenViewCounts returns the counts of the last dayCount UTC days, newest
+// first. A day without views has one entry, whose Screen is empty.
+func (db *DB) ListScreenViewCounts(ctx context.Context, dayCount int) ([]ScreenViewCount, error) {
+	counts, err := queryStructs[ScreenViewCount](ctx, db.pool, `
+		SELECT day, coalesce(screen, ''), coalesce(view_count, 0)
+		FROM (SELECT (now() AT TIME ZONE 'UTC')::date - age AS day FROM generate_series(0, $1 - 1) AS age) AS days
+		LEFT JOIN screen_views USING (day)
+		ORDER BY day DESC, screen`, dayCount)
+	if err != nil {
+		return nil, fmt.Errorf("list screen views of %d days: %w", dayCount, err)
+	}
+	return counts, nil
 }

@@ -28,7 +28,7 @@ func (db *DB) CreateSession(ctx context.Context, id string, operatorID int64, li
 
 // FindSession returns the session with id, or nil if it has ended.
 func (db *DB) FindSession(ctx context.Context, id string) (*Session, error) {
-	session, err := findRow[Session](ctx, db, `
+	session, err := findStruct[Session](ctx, db.pool, `
 		SELECT operator_sessions.id, email FROM operator_sessions JOIN operators ON operators.id = operator_id
 		WHERE operator_sessions.id = $1 AND expires_at > now()`, id)
 	if err != nil {

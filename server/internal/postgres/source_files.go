@@ -17,7 +17,7 @@ type SourceFile struct {
 
 // GetSourceFile returns the stored version of url. Only URL is set if there is none.
 func (db *DB) GetSourceFile(ctx context.Context, url string) (SourceFile, error) {
-	file, err := findRow[SourceFile](ctx, db,
+	file, err := findStruct[SourceFile](ctx, db.pool,
 		`SELECT url, etag, last_modified, sha256, rejection_reason FROM source_files WHERE url = $1`, url)
 	if err != nil {
 		return SourceFile{}, fmt.Errorf("get source file %q: %w", url, err)

@@ -38,7 +38,7 @@ const isRecentUpload = `content IS NOT NULL OR created_at > now() - interval '1 
 
 // ListRecentUploads returns the unfinished uploads and those of the last hour, newest first.
 func (db *DB) ListRecentUploads(ctx context.Context) ([]ImportEntry, error) {
-	uploads, err := listRows(ctx, db, pgx.RowToStructByPos[ImportEntry], `
+	uploads, err := queryStructs[ImportEntry](ctx, db.pool, `
 		SELECT id::text, created_at, 'upload', `+importOutcomeColumns+`
 		FROM uploads WHERE `+isRecentUpload+` ORDER BY created_at DESC`)
 	if err != nil {
@@ -49,7 +49,7 @@ func (db *DB) ListRecentUploads(ctx context.Context) ([]ImportEntry, error) {
 
 // ListUnfinishedUploadIDs returns the uploads that still need a worker, oldest first.
 func (db *DB) ListUnfinishedUploadIDs(ctx context.Context) ([]string, error) {
-	ids, err := listRows(ctx, db, pgx.RowTo[string], `SELECT id::text FROM uploads WHERE content IS NOT NULL ORDER BY created_at`)
+	ids, err := queryRows(ctx, db.pool, pgx.RowTo[string], `SELECT id::text FROM uploads WHERE content IS NOT NULL ORDER BY created_at`)
 	if err != nil {
 		return nil, fmt.Errorf("list unfinished uploads: %w", err)
 	}
@@ -58,7 +58,7 @@ func (db *DB) ListUnfinishedUploadIDs(ctx context.Context) ([]string, error) {
 
 // StartUpload counts an attempt to import the upload with id. It returns nil if the upload has finished.
 func (db *DB) StartUpload(ctx context.Context, id string) (*StartedUpload, error) {
-	upload, err := findRow[StartedUpload](ctx, db, `
+	upload, err := findStruct[StartedUpload](ctx, db.pool, `
 		UPDATE uploads SET status = $2, attempt_count = attempt_count + 1 WHERE id = $1 AND content IS NOT NULL
 		RETURNING file_name, content, attempt_count`, id, UploadStatusImporting)
 	if err != nil {

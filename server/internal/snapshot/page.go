@@ -2,9 +2,8 @@ package snapshot
 
 import (
 	"bytes"
-	"encoding/base64"
 	"fmt"
-	"time"
+	"unique"
 
 	"tierline.app/server/internal/api"
 	"tierline.app/server/internal/catalog"
@@ -35,18 +34,25 @@ func (p *page) addMatch(match listing) {
 // encode returns an api.SailingPage. It splices each sailing's cached JSON,
 // because encoding the offer codes again took over half of a request's time.
 func (p *page) encode() fragments {
-	document := fragments{fmt.Appendf(nil, `{"totalCount":%d,"nextCursor":%s,"sailings":[`, p.totalCount, encodeJSON(p.nextCursor))}
+	const maxFragmentsPerSailing = 3
+	document := make(fragments, 0, maxFragmentsPerSailing*len(p.listings)+2)
+	document = append(document, fmt.Appendf(nil, `{"totalCount":%d,"nextCursor":%s,"sailings":[`, p.totalCount, encodeJSON(p.nextCursor)))
+	// An offer has few distinct rewards.
+	suffixesByReward := map[unique.Handle[catalog.Reward]][]byte{}
+	comma := []byte(",")
 	for index, listing := range p.listings {
 		if index > 0 {
-			document = append(document, []byte(","))
+			document = append(document, comma)
 		}
 		sailingJSON := listing.sailing.getJSON()
 		if listing.offer == nil {
 			document = append(document, sailingJSON)
 			continue
 		}
-		document = append(document, bytes.TrimSuffix(sailingJSON, []byte("}")),
-			fmt.Appendf(nil, `,"reward":%s}`, encodeJSON(buildReward(listing.reward.Value()))))
+		if suffixesByReward[listing.reward] == nil {
+			suffixesByReward[listing.reward] = fmt.Appendf(nil, `,"reward":%s}`, encodeJSON(buildReward(listing.reward.Value())))
+		}
+		document = append(document, bytes.TrimSuffix(sailingJSON, []byte("}")), suffixesByReward[listing.reward])
 	}
 	return append(document, []byte("]}"))
 }
@@ -60,32 +66,4 @@ func buildReward(reward catalog.Reward) api.Reward {
 		OnboardCreditUSD:  reward.OnboardCreditUSD,
 		OfferTypeText:     reward.OfferTypeText,
 	}
-}
-
-// cursor is the sort key of a page's last sailing. Unlike an offset, it stays
-// valid when an import adds or removes sailings. The zero value precedes every sailing.
-type cursor struct {
-	sailDate  string
-	sailingID string
-}
-
-func (c cursor) precedes(s *sailing) bool {
-	return c.sailDate < s.SailDate || c.sailDate == s.SailDate && c.sailingID < s.ID
-}
-
-func encodeCursor(sailingID string) string {
-	return base64.RawURLEncoding.EncodeToString([]byte(sailingID))
-}
-
-func decodeCursor(text string) (cursor, error) {
-	sailingID, err := base64.RawURLEncoding.DecodeString(text)
-	if err != nil {
-		return cursor{}, ErrInvalidCursor
-	}
-	// A sailing's id ends with its sail date.
-	sailDate := string(sailingID[max(0, len(sailingID)-len(time.DateOnly)):])
-	if _, err := time.Parse(time.DateOnly, sailDate); err != nil {
-		return cursor{}, ErrInvalidCursor
-	}
-	return cursor{sailDate: sailDate, sailingID: string(sailingID)}, nil
 }

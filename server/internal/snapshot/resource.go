@@ -2,12 +2,12 @@ package snapshot
 
 import (
 	"bytes"
-	"crypto/sha256"
 	"encoding/json"
 	"fmt"
 	"io"
 	"sync"
 
+	"github.com/cespare/xxhash/v2"
 	"github.com/klauspost/compress/gzip"
 )
 
@@ -24,7 +24,13 @@ type Resource struct {
 // compressing them in turn avoids allocating the whole document.
 type fragments [][]byte
 
-// A gzip.Writer allocates about 1 MB, so writers are reused.
+// compressor is reused, because a gzip.Writer allocates about 1 MB and a
+// growing buffer several times its final size.
+type compressor struct {
+	writer *gzip.Writer
+	output bytes.Buffer
+}
+
 var (
 	fastCompressors = newCompressorPool(gzip.BestSpeed)
 	bestCompressors = newCompressorPool(gzip.BestCompression)
@@ -45,9 +51,9 @@ func newResource(getDocument func() fragments, compressors *sync.Pool) *Resource
 		GetJSON: sync.OnceValue(func() []byte { return bytes.Join(getDocument(), nil) }),
 		GetGzip: sync.OnceValue(func() []byte { return getDocument().compress(compressors) }),
 		GetETag: sync.OnceValue(func() string {
-			digest := sha256.New()
+			digest := xxhash.New()
 			getDocument().writeTo(digest)
-			return fmt.Sprintf(`W/"%.12x"`, digest.Sum(nil))
+			return fmt.Sprintf(`W/"%016x"`, digest.Sum64())
 		}),
 	}
 }
@@ -64,18 +70,18 @@ func newCompressorPool(level int) *sync.Pool {
 	return &sync.Pool{New: func() any {
 		// The only possible error is an invalid level.
 		writer, _ := gzip.NewWriterLevel(nil, level)
-		return writer
+		return &compressor{writer: writer}
 	}}
 }
 
 func (f fragments) compress(compressors *sync.Pool) []byte {
-	writer := compressors.Get().(*gzip.Writer)
-	defer compressors.Put(writer)
-	var compressed bytes.Buffer
-	writer.Reset(&compressed)
-	f.writeTo(writer)
-	_ = writer.Close()
-	return compressed.Bytes()
+	c := compressors.Get().(*compressor)
+	defer compressors.Put(c)
+	c.output.Reset()
+	c.writer.Reset(&c.output)
+	f.writeTo(c.writer)
+	_ = c.writer.Close()
+	return bytes.Clone(c.output.Bytes())
 }
 
 // writeTo is for writers that work in memory and cannot fail.

@@ -21,6 +21,7 @@ func (s *Snapshot) ListSailings(params api.ListSailingsParams) (*Resource, error
 	if params.Limit != nil {
 		result.limit = *params.Limit
 	}
+	result.listings = make([]listing, 0, result.limit)
 	if params.Cursor != nil {
 		var err error
 		if result.after, err = decodeCursor(*params.Cursor); err != nil {

@@ -67,7 +67,7 @@ func (w *Watcher) pollDatabase(ctx context.Context) {
 		case <-ctx.Done():
 			return
 		case <-ticker.C:
-			if err := w.Refresh(ctx); ctx.Err() == nil {
+			if err := w.refreshSnapshot(ctx, pollTimeout); ctx.Err() == nil {
 				w.recordPollResult(err)
 			}
 		}
@@ -85,11 +85,13 @@ func (w *Watcher) recordPollResult(err error) {
 }
 
 // Refresh replaces the snapshot if the database has another revision.
-func (w *Watcher) Refresh(ctx context.Context) error {
+func (w *Watcher) Refresh(ctx context.Context) error { return w.refreshSnapshot(ctx, loadTimeout) }
+
+func (w *Watcher) refreshSnapshot(ctx context.Context, revisionTimeout time.Duration) error {
 	w.refreshMutex.Lock()
 	defer w.refreshMutex.Unlock()
 
-	pollCtx, cancelPoll := context.WithTimeout(ctx, pollTimeout)
+	pollCtx, cancelPoll := context.WithTimeout(ctx, revisionTimeout)
 	defer cancelPoll()
 	revision, err := w.db.GetCatalogRevision(pollCtx)
 	if err != nil || w.stored != nil && w.stored.Revision == revision {

@@ -1,4 +1,4 @@
-package offersync
+package catalog
 
 import "time"
 

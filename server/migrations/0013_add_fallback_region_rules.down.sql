@@ -1,0 +1,3 @@
+BEGIN;
+ALTER TABLE region_rules DROP COLUMN is_fallback;
+COMMIT;
