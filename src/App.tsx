@@ -5,9 +5,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ICON_FONT_ASSETS } from './components/display/Icon';
+import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { CurrentTimeProvider } from './core/dates/CurrentTimeProvider';
 import type { Services } from './core/services/Services';
-import { ServicesContext } from './core/services/ServicesContext';
+import { ServicesContext, useServices } from './core/services/ServicesContext';
 import { CatalogProvider } from './features/offers/application/CatalogProvider';
 import {
   PlayerProvider,
@@ -16,6 +17,7 @@ import {
 } from './features/player/application/PlayerProvider';
 import { ReminderProvider } from './features/reminders/application/ReminderProvider';
 import { AppShell } from './navigation/AppShell';
+import { CrashScreen } from './screens/player/CrashScreen';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { FONT_ASSETS } from './theme/typography';
 
@@ -44,7 +46,13 @@ function StartupGate(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const isPlayerDataLoading = usePlayerState((state) => state.loadStatus === 'loading');
   const themePreference = usePlayerData((data) => data.settings.theme);
+  const { setNativeColorScheme } = useServices();
   const isReady = (areFontsLoaded || fontError !== null) && !isPlayerDataLoading;
+
+  useEffect(
+    () => setNativeColorScheme(themePreference === 'system' ? 'unspecified' : themePreference),
+    [setNativeColorScheme, themePreference],
+  );
 
   useEffect(() => {
     if (isReady) {
@@ -55,7 +63,9 @@ function StartupGate(): ReactNode {
   return (
     isReady && (
       <ThemeProvider preference={themePreference}>
-        <AppShell />
+        <ErrorBoundary renderFallback={(onRestart) => <CrashScreen onRestart={onRestart} />}>
+          <AppShell />
+        </ErrorBoundary>
       </ThemeProvider>
     )
   );

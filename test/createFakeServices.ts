@@ -24,6 +24,7 @@ export function createFakeServices({ serverUrl = undefined, now = NOW } = {}) {
     filePicker: { pickFile: jest.fn(async () => null) },
     pdfViewer: { kind: 'external', openFile: jest.fn(async () => {}) },
     DateTimePicker: FakeDateTimePicker,
+    setNativeColorScheme: jest.fn(),
     generateId: randomUUID,
   };
 }

@@ -30,6 +30,10 @@ export const browserPlatform: DevPlatform = {
     filePicker: browserFilePicker,
     pdfViewer: browserPdfViewer,
     DateTimePicker: BrowserDateTimePicker,
+    setNativeColorScheme: (colorScheme) => {
+      document.documentElement.style.colorScheme =
+        colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+    },
     generateId: randomUUID,
   },
   createNotifier: createBrowserNotifier,

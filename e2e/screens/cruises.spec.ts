@@ -158,3 +158,48 @@ defineScreenState('cruise-form-log-conflict', async (page) => {
   await press(page, 'Save');
   await page.getByRole('alertdialog').waitFor();
 });
+
+defineScreenState('cruise-form-discard', async (page) => {
+  await openApp(page, 'fresh-install');
+  await press(page, 'Add a cruise');
+  await page.getByRole('textbox', { name: 'Ship' }).fill('Sea Sprite');
+  await press(page, 'Back');
+  await getVisibleText(page, 'Discard your changes?').waitFor();
+});
+
+defineScreenState('log-night-deleted-toast', async (page) => {
+  // The toast hides after 6 s, which is less than the screenshots and axe take.
+  await page.addInitScript(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      setTimeout(callback, delayMs === 6000 ? 600_000 : delayMs, ...args);
+  });
+  await openCruise(page, 'onboard');
+  await press(page, 'Log Tonight');
+  await press(page, 'Delete this log');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+});
+
+defineScreenState('log-night-no-cruise', async (page) => {
+  await openApp(page, 'couple');
+  await press(page, 'Log Tonight');
+  await page.clock.setFixedTime(Date.now() + 10 * 86_400_000);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await getVisibleText(page, 'No cruise tonight').waitFor();
+});
+
+const SCANNED_CHART_STATES = {
+  own: ['2701C', '240 to go'],
+  other: ['2701A', 'Not your cruise’s chart'],
+};
+
+for (const [stateName, [chartCode, expectedText]] of Object.entries(SCANNED_CHART_STATES)) {
+  defineScreenState(`tier-chart-scanned-${stateName}`, async (page) => {
+    await openCruise(page, 'onboard');
+    await press(page, 'Scan Desk QR');
+    await press(page, 'Type the code instead');
+    await page.getByRole('textbox', { name: 'Offer code' }).fill(chartCode);
+    await press(page, 'Find offer');
+    await getVisibleText(page, expectedText).waitFor();
+  });
+}

@@ -31,7 +31,8 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen
         name="LogNight"
         component={LogNightScreen}
-        options={{ presentation: 'transparentModal', animation: 'fade' }}
+        // On iOS, a modal that is not contained covers dialogs and toasts.
+        options={{ presentation: 'containedTransparentModal', animation: 'fade' }}
       />
       <Stack.Screen name="TierChart" component={TierChartScreen} />
       <Stack.Screen name="TierComparison" component={TierComparisonScreen} />

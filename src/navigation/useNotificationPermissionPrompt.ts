@@ -4,7 +4,7 @@ import { useDialog } from '../components/feedback/Dialog';
 import { useReminderState } from '../features/reminders/application/ReminderProvider';
 import { navigationRef } from './routes';
 
-/** The prompt waits until the player leaves these. On iOS it would also be drawn behind Log Night. */
+/** The prompt waits until the player leaves these. */
 const UNINTERRUPTED_ROUTES = ['LogNight', 'ScanQr', 'CruiseForm', 'CertificateForm'];
 
 /** Gives the reason for notifications before the system's prompt, at most once a launch. */

@@ -39,7 +39,7 @@ test('acceptance check 2: a total of 1,200 shows the tier and progress of the ch
   expect(await screen.findByText('300 points to Tier 06')).toBeOnTheScreen();
   expect(screen.getByText('Tier 07')).toBeOnTheScreen();
   expect(
-    screen.getByRole('progressbar', { name: 'Progress to the next tier' }),
+    screen.getByRole('progressbar', { name: '300 points to Tier 06' }),
   ).toHaveAccessibilityValue({ now: 0 });
 });
 

@@ -5,6 +5,7 @@ import type { CalendarDate } from '../../core/dates/calendarDate';
 import { useNow } from '../../core/dates/CurrentTimeProvider';
 import { formatShortDate, formatWeekdayDate } from '../../core/dates/formatDate';
 import { formatInteger } from '../../core/format/formatNumber';
+import { useAndroidBack } from '../../core/react/useAndroidBack';
 import { useCruiseLogs } from '../../features/cruises/application/useCruise';
 import { useCruiseChart } from '../../features/cruises/application/useCruiseChart';
 import { useLogEntry } from '../../features/cruises/application/useLogEntry';
@@ -19,11 +20,12 @@ import { Button } from '../inputs/Button';
 import { Chip } from '../inputs/Chip';
 import { IconButton } from '../inputs/IconButton';
 import { Row } from '../layout/Row';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
+import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { Keypad } from './Keypad';
 import { LogEffectSummary } from './LogEffectSummary';
 import { NightPicker } from './NightPicker';
 import { useNightLogActions } from './useNightLogActions';
-import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 
 interface LogNightSheetProps {
   cruise: Cruise;
@@ -40,6 +42,11 @@ export function LogNightSheet({ cruise, initialDate, onClose }: LogNightSheetPro
   const entry = useLogEntry(cruise, cruiseLogs, chart?.tiers ?? [], initialDate);
   const { saveLog, deleteLog } = useNightLogActions(cruise.id, isPreview);
   const [isPickingNight, setIsPickingNight] = useState(false);
+  const allowLeaving = useDiscardGuard(entry.hasEdits);
+  useAndroidBack(() => {
+    setIsPickingNight(false);
+    return isPickingNight;
+  });
   const { date, total, existingLog } = entry;
 
   if (isPickingNight) {
@@ -64,6 +71,7 @@ export function LogNightSheet({ cruise, initialDate, onClose }: LogNightSheetPro
     date === getTonightDate(now) ? 'Tonight' : `Night ${getNightNumber(cruise, date)}`;
   const closeAfter = (action: Promise<void>): void => {
     void action;
+    allowLeaving();
     onClose();
   };
 

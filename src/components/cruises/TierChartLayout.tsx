@@ -13,6 +13,7 @@ import { ResourceFallback } from '../offers/ResourceFallback';
 import { SavedCopyBanner } from '../offers/SavedCopyBanner';
 import { TierChartPdfButton } from './TierChartPdfButton';
 import { TierList } from './TierList';
+import { TierStandingBanner } from './TierStandingBanner';
 
 interface TierChartLayoutProps {
   bundle: Resource<Bundle>;
@@ -50,6 +51,9 @@ export function TierChartLayout({
       footer={footer}
     >
       <SavedCopyBanner resource={bundle} />
+      {chart && points !== null && points > 0 && (
+        <TierStandingBanner tiers={chart.tiers} points={points} />
+      )}
       {children}
       {chart ? (
         <>

@@ -1,15 +1,15 @@
 import {
   createContext,
-  useEffect,
   useId,
   useLayoutEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
+import { useAndroidBack } from '../../core/react/useAndroidBack';
 import { useRequiredContext } from '../../core/react/useRequiredContext';
 
 // Overlays render in the app's own tree, not in `Modal`: iOS presents one modal at a time, drops a
@@ -55,19 +55,13 @@ export function Overlay({ onBack, children }: PropsWithChildren<{ onBack: () => 
       );
   }, [store, id]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
+  useAndroidBack(() => {
+    const isTopOverlay = [...store.getState().keys()].at(-1) === id;
+    if (isTopOverlay) {
+      onBack();
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      const isTopOverlay = [...store.getState().keys()].at(-1) === id;
-      if (isTopOverlay) {
-        onBack();
-      }
-      return isTopOverlay;
-    });
-    return () => subscription.remove();
-  }, [store, id, onBack]);
+    return isTopOverlay;
+  });
 
   return null;
 }

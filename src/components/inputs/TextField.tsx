@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../theme/ThemeProvider';
@@ -18,6 +18,8 @@ export function TextBox({
   icon,
   isInvalid,
   trailing,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -25,6 +27,11 @@ export function TextBox({
   const styles = useFieldStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // In an `Overlay`, a changed `value` arrives one commit late. `TextInput` would restore the old
+  // text in between, which moves the cursor, so `typedText` covers that commit.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- The reset must follow the commit.
+  useLayoutEffect(() => setTypedText(null), [typedText]);
   return (
     <View style={[styles.box, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}>
       {icon && <Icon name={icon} size={19} color="textSecondary" />}
@@ -34,6 +41,11 @@ export function TextBox({
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={1.6}
         {...inputProps}
+        value={typedText ?? value}
+        onChangeText={(text) => {
+          setTypedText(text);
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

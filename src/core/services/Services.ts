@@ -83,5 +83,7 @@ export interface Services {
   filePicker: FilePicker;
   pdfViewer: PdfViewer;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Applies to system dialogs, pickers and keyboards. `unspecified` follows the phone's setting. */
+  setNativeColorScheme: (colorScheme: 'light' | 'dark' | 'unspecified') => void;
   generateId(): string;
 }

@@ -57,10 +57,14 @@ export function CruiseFormScreen({ route, navigation }: StackScreenProps<'Cruise
   const submitForm = async (): Promise<void> => {
     setIsSubmitted(true);
     const cruiseId = draft && navigation.isFocused() && (await saveCruise(draft));
-    if (cruiseId) {
-      allowLeaving();
-      // Replaces the form, unless the cruise's screen is already below it.
-      navigation.popTo('CruiseDetail', { cruiseId });
+    if (!cruiseId) {
+      return;
+    }
+    allowLeaving();
+    if (cruise) {
+      navigation.goBack();
+    } else {
+      navigation.replace('CruiseDetail', { cruiseId });
     }
   };
 

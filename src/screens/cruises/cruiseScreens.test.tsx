@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildBundle } from '../../../test/builders/catalogBuilders';
 import {
@@ -75,6 +76,23 @@ describe('Log Night', () => {
     await expectStoredLogs(app, [['2027-01-07', 310]]);
   });
 
+  test('asks before it discards typed digits', async () => {
+    await launchApp({ data: buildOnboardData() });
+    await press('Log Tonight');
+    await enterDigits('1760');
+    await press('Close');
+    await press('Keep editing');
+    expect(await screen.findByText('1,760')).toBeOnTheScreen();
+  });
+
+  test('closes without a question after a save', async () => {
+    const app = await launchApp({ data: buildOnboardData() });
+    await press('Log Tonight');
+    await enterDigits('5');
+    await press('Save');
+    await waitFor(() => expect(app.getRouteName()).toBe('Cruises'));
+  });
+
   test('restores a deleted log on undo', async () => {
     const app = await launchApp({ data: buildOnboardData([310]) });
     await press(/^Ocean Star/);
@@ -142,6 +160,17 @@ describe('Add and Edit Cruise', () => {
     expect(await screen.findByRole('heading', { name: 'Sea Sprite' })).toBeOnTheScreen();
   });
 
+  test('leaves another cruise’s screen in the stack after adding a cruise', async () => {
+    const app = await launchApp({ data: buildOnboardData() });
+    await press(/^Ocean Star/);
+    await app.navigate('CruiseForm');
+    await enterText('Ship', 'Sea Sprite');
+    await press('Save');
+    await screen.findByRole('heading', { name: 'Sea Sprite' });
+    await press('Back');
+    expect(await screen.findByRole('heading', { name: 'Ocean Star' })).toBeOnTheScreen();
+  });
+
   test('requires a ship name', async () => {
     await launchApp();
     await press('Add a cruise');
@@ -193,6 +222,27 @@ describe('Cruise Detail', () => {
     expect(screen.queryByText('Ready for offline')).toBeNull();
   });
 
+  test('is not ready for offline if its stored chart is damaged', async () => {
+    const app = await launchApp({ data: buildOnboardData() });
+    await app.waitForStoredFile('bundle-2701C.json');
+    await app.services.fileCache.writeFile('bundle-2701C.json', '{"code":');
+    app.server.fault = 'offline';
+    await app.restart();
+    await press(/^Ocean Star/);
+    await screen.findByText('Connect to load this offer.');
+    expect(screen.queryByText('Ready for offline')).toBeNull();
+  });
+
+  test('previews a stored chart if its own cannot be downloaded', async () => {
+    const app = await launchApp({ data: upcomingData });
+    await app.waitForStoredFile('bundle-2701C.json');
+    app.server.bundles.push({ ...buildBundle({ code: '2702C' }), code: 'unavailable' });
+    await app.restart();
+    await press(/^Ocean Star/);
+    await waitFor(() => expect(app.server.listRequests('/offer-bundles/2702C')).not.toEqual([]));
+    expect(await screen.findByText('Preview from the January chart')).toBeOnTheScreen();
+  });
+
   test('replaces the preview when the chart is published', async () => {
     const app = await launchApp({ data: upcomingData });
     await press(/^Ocean Star/);
@@ -201,6 +251,13 @@ describe('Cruise Detail', () => {
     await app.returnToForeground();
     await screen.findByText('Ready for offline');
     expect(screen.queryByText(/^Preview from/)).toBeNull();
+  });
+
+  test('leads back to the list if the cruise does not exist', async () => {
+    const app = await launchApp();
+    await app.navigate('CruiseDetail', CRUISE_PARAMS);
+    await press('Go to Cruises');
+    await waitFor(() => expect(app.getRouteName()).toBe('Cruises'));
   });
 
   test('shows the points and no tier for a past cruise without a chart', async () => {
@@ -217,6 +274,12 @@ describe('Tier Chart', () => {
     const app = await launchApp({ data: buildOnboardData([1760]) });
     await app.navigate('TierChart', CRUISE_PARAMS);
     expect(await screen.findByRole('button', { name: /^Tier 06,.*your tier$/ })).toBeOnTheScreen();
+  });
+
+  test('states the player’s tier above the chart', async () => {
+    const app = await launchApp({ data: buildOnboardData([1760]) });
+    await app.navigate('TierChart', CRUISE_PARAMS);
+    expect(await screen.findByText('You’re at Tier 06')).toBeOnTheScreen();
   });
 
   test('asks for a connection if nothing is stored, and loads on retry', async () => {
@@ -285,3 +348,33 @@ describe('Recovery', () => {
     expect(await screen.findByText('Add your first cruise')).toBeOnTheScreen();
   });
 });
+
+describe('App', () => {
+  test('restarts with its data after a render error', async () => {
+    const app = await launchApp({ data: buildOnboardData([1760]) });
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    // The screen reads `route.params`, so a route without them throws.
+    await app.navigate('CruiseDetail');
+    await press('Restart Tierline');
+    consoleError.mockRestore();
+    expect(await screen.findByText('1,760')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+  ])('applies theme %s to native dialogs as %s', async (theme, expected) => {
+    const app = await launchApp({ data: buildPlayerData({ settings: { theme } }) });
+    expect(app.services.setNativeColorScheme).toHaveBeenLastCalledWith(expected);
+  });
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes only the night picker', async () => {
+    await launchApp({ data: buildOnboardData() });
+    await press('Log Tonight');
+    await press(/^Date:/);
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(await screen.findByRole('heading', { name: 'Log Night' })).toBeOnTheScreen();
+  });
+}

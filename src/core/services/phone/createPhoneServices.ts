@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import { createHttpClient } from '../../api/httpClient';
 import type { AppConfig } from '../../config/appConfig';
@@ -25,6 +26,7 @@ export function createPhoneServices(config: AppConfig): Services {
     filePicker: phoneFilePicker,
     pdfViewer: phonePdfViewer,
     DateTimePicker: PhoneDateTimePicker,
+    setNativeColorScheme: Appearance.setColorScheme,
     generateId: randomUUID,
   };
 }

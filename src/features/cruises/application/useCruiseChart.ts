@@ -1,10 +1,10 @@
-import type { OfferChart } from '../../../core/api/types';
+import type { OfferChart, OfferChartSummary, Program } from '../../../core/api/types';
 import { useToday } from '../../../core/dates/CurrentTimeProvider';
 import { useBundle, useChartList, useProgram } from '../../offers/application/useCatalogResources';
 import { useStoredBundleCodes } from '../../offers/application/useStoredFiles';
 import type { Bundle } from '../../offers/domain/bundle';
 import type { Resource } from '../../offers/domain/resourceState';
-import { selectCruiseChart } from '../domain/chartSelection';
+import { selectCruiseChart, type ChartSelection } from '../domain/chartSelection';
 import type { Cruise } from '../domain/cruise';
 
 export interface CruiseChart {
@@ -18,44 +18,41 @@ export interface CruiseChart {
   isReadyForOffline: boolean;
 }
 
-export function useCruiseChart(cruise: Cruise | null): CruiseChart {
+/** Selects among `charts`, and loads the selected chart's bundle. */
+function useSelectedChart(
+  cruise: Cruise | null,
+  charts: OfferChartSummary[],
+  program: Program | null,
+): { selection: ChartSelection | null; bundle: Resource<Bundle> } {
   const today = useToday();
+  const selection = cruise && program && selectCruiseChart(cruise, charts, program, today);
+  return { selection, bundle: useBundle(selection?.chart.code ?? null) };
+}
+
+export function useCruiseChart(cruise: Cruise | null): CruiseChart {
   const program = useProgram();
   const chartList = useChartList();
   const storedBundleCodes = useStoredBundleCodes();
-
-  const selectAmong = (charts = chartList.data): ReturnType<typeof selectCruiseChart> =>
-    cruise && charts && program.data
-      ? selectCruiseChart(cruise, charts, program.data, today)
-      : null;
+  const publishedCharts = chartList.data ?? [];
+  const storedCharts = publishedCharts.filter((chart) => storedBundleCodes.includes(chart.code));
 
   // If the preferred chart cannot be downloaded, a stored chart of its series serves as a preview.
-  const preferredSelection = selectAmong();
-  const preferredBundle = useBundle(preferredSelection?.chart.code ?? null);
-  const fallbackSelection =
-    preferredSelection &&
-    preferredBundle.error &&
-    !storedBundleCodes.includes(preferredSelection.chart.code) &&
-    !preferredBundle.data
-      ? selectAmong(chartList.data?.filter((chart) => storedBundleCodes.includes(chart.code)))
-      : null;
-  const fallbackBundle = useBundle(fallbackSelection?.chart.code ?? null);
+  const preferred = useSelectedChart(cruise, publishedCharts, program.data);
+  const hasDownloadFailed = preferred.bundle.error !== null && preferred.bundle.data === null;
+  const fallback = useSelectedChart(cruise, hasDownloadFailed ? storedCharts : [], program.data);
+  const { selection, bundle } = fallback.selection ? fallback : preferred;
 
-  const selection = fallbackSelection ?? preferredSelection;
-  const selectedBundle = fallbackSelection ? fallbackBundle : preferredBundle;
   const missingResource = [program, chartList].find((resource) => resource.data === null);
   const retry = (): void =>
-    [program, chartList, preferredBundle, fallbackBundle].forEach((resource) => resource.retry());
-  const bundle = { ...(missingResource ?? selectedBundle), data: selectedBundle.data, retry };
+    [program, chartList, preferred.bundle, fallback.bundle].forEach((resource) => resource.retry());
+  const chart = bundle.data?.chart ?? null;
+  const isPreview = selection?.isPreview ?? false;
 
   return {
-    bundle,
-    chart: bundle.data?.chart ?? null,
-    isPreview: selection?.isPreview ?? false,
+    bundle: { ...(missingResource ?? bundle), data: bundle.data, retry },
+    chart,
+    isPreview,
     isUnpublished: !missingResource && !selection,
-    isReadyForOffline:
-      selection !== null &&
-      !selection.isPreview &&
-      storedBundleCodes.includes(selection.chart.code),
+    isReadyForOffline: chart !== null && !isPreview && storedBundleCodes.includes(chart.code),
   };
 }

@@ -14,6 +14,8 @@ export interface LogEntry {
   /** The typed total, else the date's stored one. */
   total: number | null;
   existingLog: NightLog | null;
+  /** True if closing without saving would lose typed digits. */
+  hasEdits: boolean;
   effect: LogEffect;
   /** The tier that saving would newly reach. */
   reachedTier: Tier | null;
@@ -49,6 +51,7 @@ export function useLogEntry(
     date,
     total,
     existingLog,
+    hasEdits: total !== null && total !== existingLog?.machineTotal,
     effect,
     reachedTier: currentTier && currentTier.minPoints > getPoints(cruiseLogs) ? currentTier : null,
     selectDate: (selectedDate) => {

@@ -20,7 +20,7 @@ export interface ChartSelection {
 
 type ChartCriteria = Pick<Cruise, 'sailDate' | 'nights' | 'chosenChart'>;
 
-export function getSeriesForNights(nights: number, program: Program): string {
+function getSeriesForNights(nights: number, program: Program): string {
   const fittingSeries = program.series.find(
     ({ isRegional, minNights, maxNights }) =>
       !isRegional && nights >= (minNights ?? 0) && nights <= (maxNights ?? Infinity),

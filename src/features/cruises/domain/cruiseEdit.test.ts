@@ -41,6 +41,11 @@ test('forgets the chosen chart when the sail month changes', () => {
   expect(data.cruises[0].chosenChart).toBeNull();
 });
 
+test('keeps the ship’s id if the form could not resolve the unchanged name', () => {
+  const data = applyCruiseEdit(buildOnboardData(), cruise, { ...cruise, shipId: '' }, []);
+  expect(data.cruises[0].shipId).toBe('ocean-star');
+});
+
 describe('a cruise with a certificate', () => {
   const data = buildOnboardData([310], {
     certificates: [buildCertificate({ cruiseId: cruise.id })],

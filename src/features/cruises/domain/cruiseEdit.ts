@@ -45,6 +45,8 @@ export function applyCruiseEdit(
   const isSameMonth = toCalendarMonth(draft.sailDate) === toCalendarMonth(cruise.sailDate);
   const changes = {
     ...draft,
+    // Without the ship list, as when it was never downloaded, the form cannot resolve the id.
+    shipId: draft.shipName === cruise.shipName ? draft.shipId || cruise.shipId : draft.shipId,
     region: isSameSailing ? cruise.region : null,
     chosenChart: isSameMonth ? cruise.chosenChart : null,
   };

@@ -2,6 +2,7 @@ import { buildBundle } from '../../../../test/builders/catalogBuilders';
 import { createFakeServices } from '../../../../test/createFakeServices';
 import { FakeApiServer } from '../../../../test/fakes/FakeApiServer';
 import { SLOW_RESPONSE_MS } from '../../../core/api/httpClient';
+import { FileWriteError } from '../domain/fileWriteError';
 import { getBundleResource } from '../infrastructure/catalogResources';
 import { Catalog, selectResourceState } from './Catalog';
 
@@ -116,6 +117,35 @@ describe('with a stored copy', () => {
     });
   });
 
+  test('publishes the copy when its prefetch fails', async () => {
+    server.fault = 'offline';
+    const catalog = new Catalog(services);
+    await catalog.prefetchBundles(['2701C']);
+    expect(getState(catalog)).toMatchObject({ data: { code: '2701C' }, error: 'unreachable' });
+  });
+
+  test('publishes the copy after a prefetch that the server answered with 304', async () => {
+    const catalog = new Catalog(services);
+    await catalog.prefetchBundles(['2701C']);
+    expect(await catalog.readStoredResource(resource)).toMatchObject({ code: '2701C' });
+  });
+
+  test('stores a cleared copy again on the next load', async () => {
+    const catalog = new Catalog(services);
+    await catalog.loadResource(resource);
+    await catalog.deleteStoredFiles([resource.fileName]);
+    await catalog.loadResource(resource);
+    expect([...services.fileCache.files.keys()]).toEqual([resource.fileName]);
+  });
+
+  test('does not rewrite the metadata for a repeated load', async () => {
+    const catalog = new Catalog(services);
+    await catalog.loadResource(resource);
+    const setItem = jest.spyOn(services.storage, 'setItem');
+    await catalog.loadResource(resource);
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
   describe('and a delayed response', () => {
     let catalog;
     let completion;
@@ -144,6 +174,23 @@ describe('with a stored copy', () => {
       expect(getState(catalog).error).toBeNull();
     });
 
+    test('replaces an overdue request on revalidation', async () => {
+      jest.advanceTimersByTime(SLOW_RESPONSE_MS);
+      server.fault = null;
+      catalog.requestRevalidation();
+      await catalog.loadResource(resource);
+      expect(getState(catalog).error).toBeNull();
+    });
+
+    test('keeps a request that is not overdue on revalidation', async () => {
+      const requestCount = server.requests.length;
+      catalog.requestRevalidation();
+      const secondLoad = catalog.loadResource(resource);
+      server.releaseResponses();
+      await secondLoad;
+      expect(server.requests).toHaveLength(requestCount);
+    });
+
     test('sends a new request on retry', async () => {
       server.fault = null;
       await catalog.retryResource(resource);
@@ -165,6 +212,11 @@ describe('storePdf', () => {
     server.fault = 'captivePortal';
     await expect(new Catalog(services).storePdf(pdfUrl)).rejects.toThrow('%PDF');
     expect(services.fileCache.files.size).toBe(0);
+  });
+
+  test('rejects with FileWriteError if the download cannot be stored', async () => {
+    services.fileCache.shouldFail = (operation) => operation === 'write';
+    await expect(new Catalog(services).storePdf(pdfUrl)).rejects.toBeInstanceOf(FileWriteError);
   });
 
   test('evicts an unused file before a required bundle', async () => {

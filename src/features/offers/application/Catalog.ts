@@ -13,6 +13,7 @@ import {
   type CatalogResource,
 } from '../infrastructure/catalogResources';
 import { OfferFileStore } from '../infrastructure/offerFileStore';
+import { RequestRegistry } from '../infrastructure/requestRegistry';
 
 export interface CatalogState {
   resourcesByFileName: Record<string, ResourceState<unknown>>;
@@ -20,11 +21,6 @@ export interface CatalogState {
   storedFiles: StoredFile[] | null;
   /** Increases when the network link changes and when the app returns to the foreground. */
   revalidationCount: number;
-}
-
-interface PendingRequest {
-  abortController: AbortController;
-  completion: Promise<void>;
 }
 
 export function selectResourceState<Data>(
@@ -47,7 +43,7 @@ export class Catalog {
   private readonly fileStore: OfferFileStore;
   private readonly indexLoad: Promise<void>;
   private readonly pendingReads = new Map<string, Promise<void>>();
-  private readonly pendingRequests = new Map<string, PendingRequest>();
+  private readonly requests = new RequestRegistry();
 
   constructor(private readonly services: Services) {
     this.fileStore = new OfferFileStore(services, (storedFiles) =>
@@ -80,7 +76,7 @@ export class Catalog {
 
   /** Replaces a pending request, which may be stalled, with a new one. */
   async retryResource(resource: CatalogResource<unknown>): Promise<void> {
-    this.abortRequest(resource.fileName);
+    this.requests.abortRequest(resource.fileName);
     await this.loadResource(resource);
   }
 
@@ -92,7 +88,12 @@ export class Catalog {
     ]);
     await this.indexLoad;
     for (const bundleCode of bundleCodes) {
-      await this.revalidateResource(getBundleResource(bundleCode));
+      const resource = getBundleResource(bundleCode);
+      await this.revalidateResource(resource);
+      // An error without data would make a screen say that there is no stored copy.
+      if (selectResourceState(this.store.getState(), resource).error) {
+        await this.readStoredResource(resource);
+      }
     }
   }
 
@@ -115,13 +116,18 @@ export class Catalog {
     await Promise.all(fileNames.map((fileName) => this.fileStore.deleteFile(fileName)));
   }
 
-  /** Makes every mounted resource hook revalidate. */
+  /** Makes every mounted resource hook revalidate. A request that is already overdue is replaced. */
   readonly requestRevalidation = (): void => {
-    this.store.setState((state) => ({ revalidationCount: state.revalidationCount + 1 }));
+    const { resourcesByFileName, revalidationCount } = this.store.getState();
+    this.requests
+      .listKeys()
+      .filter((fileName) => !resourcesByFileName[fileName]?.isRequestPending)
+      .forEach((fileName) => this.requests.abortRequest(fileName));
+    this.store.setState({ revalidationCount: revalidationCount + 1 });
   };
 
   abortAllRequests(): void {
-    [...this.pendingRequests.keys()].forEach((fileName) => this.abortRequest(fileName));
+    this.requests.listKeys().forEach((fileName) => this.requests.abortRequest(fileName));
   }
 
   private async readFile(resource: CatalogResource<unknown>): Promise<void> {
@@ -137,56 +143,36 @@ export class Catalog {
     } catch {
       // The file stays, because the failure may be transient. A 304 response cannot repair it.
       this.fileStore.discardEtag(resource.fileName);
-      this.abortRequest(resource.fileName);
+      this.requests.abortRequest(resource.fileName);
+      this.updateState(resource, { isRequestPending: false });
     }
   }
 
   private revalidateResource(resource: CatalogResource<unknown>): Promise<void> {
-    let request = this.pendingRequests.get(resource.fileName);
-    if (!request) {
-      const abortController = new AbortController();
-      request = { abortController, completion: this.runRequest(resource, abortController) };
-      this.pendingRequests.set(resource.fileName, request);
-    }
-    return request.completion;
-  }
+    return this.requests.joinRequest(resource.fileName, async (signal) => {
+      const reportFailure = (error?: unknown): void => {
+        if (!signal.aborted) {
+          this.updateState(resource, {
+            error: isNotFoundError(error) ? 'notFound' : 'unreachable',
+            isRequestPending: false,
+          });
+        }
+      };
 
-  private async runRequest(
-    resource: CatalogResource<unknown>,
-    abortController: AbortController,
-  ): Promise<void> {
-    const isCurrentRequest = (): boolean =>
-      this.pendingRequests.get(resource.fileName)?.abortController === abortController;
-    const reportFailure = (error?: unknown): void => {
-      if (isCurrentRequest()) {
-        this.updateState(resource, {
-          error: isNotFoundError(error) ? 'notFound' : 'unreachable',
-          isRequestPending: false,
-        });
-      }
-    };
-
-    this.updateState(resource, { isRequestPending: true });
-    const slowResponseTimer = setTimeout(() => reportFailure(), SLOW_RESPONSE_MS);
-    await this.downloadResource(resource, abortController).catch(reportFailure);
-    clearTimeout(slowResponseTimer);
-    if (isCurrentRequest()) {
-      this.pendingRequests.delete(resource.fileName);
-    }
+      this.updateState(resource, { isRequestPending: true });
+      const slowResponseTimer = setTimeout(() => reportFailure(), SLOW_RESPONSE_MS);
+      await this.downloadResource(resource, signal).catch(reportFailure);
+      clearTimeout(slowResponseTimer);
+    });
   }
 
   private async downloadResource(
     resource: CatalogResource<unknown>,
-    abortController: AbortController,
+    signal: AbortSignal,
   ): Promise<void> {
     const { path, fileName } = resource;
     const etag = this.fileStore.getFile(fileName)?.etag ?? null;
-    const response = await fetchTextIfModified(
-      this.services.httpClient,
-      path,
-      etag,
-      abortController,
-    );
+    const response = await fetchTextIfModified(this.services.httpClient, path, etag, signal);
     const success = {
       fetchedAtMs: this.services.clock.getNow().getTime(),
       error: null,
@@ -200,12 +186,6 @@ export class Catalog {
     this.updateState(resource, { ...success, data: resource.parseBody(response.text) });
     // On a full disk the data is still shown, and `storedFiles` tells screens that it is not stored.
     await this.fileStore.writeFile(fileName, response.text, response.etag).catch(() => undefined);
-  }
-
-  private abortRequest(fileName: string): void {
-    const request = this.pendingRequests.get(fileName);
-    this.pendingRequests.delete(fileName);
-    request?.abortController.abort();
   }
 
   private getData<Data>(resource: CatalogResource<Data>): Data | null {

@@ -37,7 +37,7 @@ const chartSchema = z.object({
   pdfUrl: z.nullable(z.string()),
 });
 
-export const offerSchema = z.object({
+const offerSchema = z.object({
   code: z.string(),
   month: z.nullable(calendarMonthSchema),
   series: z.nullable(z.string()),

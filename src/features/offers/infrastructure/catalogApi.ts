@@ -17,8 +17,11 @@ export async function fetchTextIfModified(
   httpClient: AxiosInstance,
   path: string,
   etag: string | null,
-  abortController: AbortController,
+  signal: AbortSignal,
 ): Promise<TextResponse | null> {
+  // A second controller, so that the timeout does not abort the caller's `signal`.
+  const abortController = new AbortController();
+  signal.addEventListener('abort', () => abortController.abort());
   const response = await sendRequest<string>(
     httpClient,
     {

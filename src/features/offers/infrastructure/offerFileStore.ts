@@ -5,6 +5,8 @@ import type { Services } from '../../../core/services/Services';
 import { MAX_STORED_BYTE_COUNT, selectFilesToEvict, type StoredFile } from '../domain/eviction';
 
 const METADATA_KEY = 'tierline.offerFiles';
+/** Every mounted resource hook updates a timestamp, and each update rewrites the metadata. */
+const TIMESTAMP_RESOLUTION_MS = 60_000;
 
 const metadataSchema = z.array(
   z.object({
@@ -101,8 +103,9 @@ export class OfferFileStore {
   updateTimestamp(name: string, field: 'fetchedAtMs' | 'lastUsedAtMs'): Promise<void> {
     return this.enqueue(async () => {
       const file = this.files.get(name);
-      if (file) {
-        this.files.set(name, { ...file, [field]: this.services.clock.getNow().getTime() });
+      const nowMs = this.services.clock.getNow().getTime();
+      if (file && Math.abs(nowMs - file[field]) >= TIMESTAMP_RESOLUTION_MS) {
+        this.files.set(name, { ...file, [field]: nowMs });
         await this.publishIndex();
       }
     });

@@ -7,7 +7,7 @@ import { KINDS_BY_TOPIC, type Reminder } from './reminder';
 import type { StoredCatalog } from './storedCatalog';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 function compareByTime(first: Reminder, second: Reminder): number {
   return first.fireAt.getTime() - second.fireAt.getTime();
