@@ -15,8 +15,8 @@ func (f *fixture) stopDatabase() {
 	f.waitForStatus("/readyz", http.StatusServiceUnavailable)
 }
 
-func TestAReplicaNoticesAnotherProcesssImport(t *testing.T) {
-	f := newFixture(t)
+func TestAReplicaNoticesAnImportByAnotherProcess(t *testing.T) {
+	f := newPollingFixture(t)
 
 	f.storeFiles(newChartPDF("2607C"))
 
@@ -24,7 +24,8 @@ func TestAReplicaNoticesAnotherProcesssImport(t *testing.T) {
 }
 
 func TestTheLoadedCatalogIsServedWithoutTheDatabase(t *testing.T) {
-	f := newJulyFixture(t)
+	f := newPollingFixture(t)
+	f.importJuly()
 
 	f.stopDatabase()
 
@@ -34,7 +35,8 @@ func TestTheLoadedCatalogIsServedWithoutTheDatabase(t *testing.T) {
 }
 
 func TestAnUncachedResourceGetsA503WithoutTheDatabase(t *testing.T) {
-	f := newJulyFixture(t)
+	f := newPollingFixture(t)
+	f.importJuly()
 
 	f.stopDatabase()
 
@@ -51,7 +53,7 @@ func TestAnalyticsGetsA503WithoutTheDatabase(t *testing.T) {
 }
 
 func TestAReplicaCatchesUpAfterAnOutage(t *testing.T) {
-	f := newFixture(t)
+	f := newPollingFixture(t)
 	f.stopDatabase()
 	f.storeFiles(newChartPDF("2607C"))
 

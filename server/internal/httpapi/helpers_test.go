@@ -55,8 +55,16 @@ type fixture struct {
 	handler  http.Handler
 }
 
-// newFixture has an empty catalog, and makes a test parallel.
+// newFixture does not poll, because a poll that times out on a busy machine would turn a 404 into a 503.
 func newFixture(t testing.TB, environ ...string) *fixture {
+	t.Helper()
+	f := newPollingFixture(t, environ...)
+	f.watcher.Stop()
+	return f
+}
+
+// newPollingFixture has an empty catalog, and makes a test parallel.
+func newPollingFixture(t testing.TB, environ ...string) *fixture {
 	t.Helper()
 	if test, isTest := t.(*testing.T); isTest {
 		test.Parallel()
@@ -77,12 +85,17 @@ func newFixture(t testing.TB, environ ...string) *fixture {
 	return f
 }
 
-// newJulyFixture has chart 2607C. Tier 05 lists 6 sailings, tier 06 the first 3 of them, and VIP2 has no list.
 func newJulyFixture(t testing.TB, environ ...string) *fixture {
 	t.Helper()
 	f := newFixture(t, environ...)
-	f.importFiles(newListPDF(offerfiletest.NewRows("2607C05", 6)), newChartPDF("2607C"), newListPDF(offerfiletest.NewRows("2607C06", 3)))
+	f.importJuly()
 	return f
+}
+
+// importJuly imports chart 2607C. Tier 05 lists 6 sailings, tier 06 the first 3 of them, and VIP2 has no list.
+func (f *fixture) importJuly() {
+	f.t.Helper()
+	f.importFiles(newListPDF(offerfiletest.NewRows("2607C05", 6)), newChartPDF("2607C"), newListPDF(offerfiletest.NewRows("2607C06", 3)))
 }
 
 func newChartPDF(code string) importer.File {

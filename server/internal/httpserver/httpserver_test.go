@@ -3,10 +3,12 @@ package httpserver
 import (
 	"bufio"
 	"context"
+	"errors"
 	"io"
 	"log/slog"
 	"net"
 	"net/http"
+	"os"
 	"strings"
 	"sync"
 	"testing"
@@ -207,7 +209,8 @@ func TestASlowRequestIsCutOff(t *testing.T) {
 
 			s.send(partialRequest)
 
-			if _, err := io.ReadAll(s.reader); err != nil {
+			// If the timeout precedes the request, the connection ends with a reset instead of EOF.
+			if _, err := io.ReadAll(s.reader); errors.Is(err, os.ErrDeadlineExceeded) {
 				t.Errorf("error = %v, expected the server to close the connection", err)
 			}
 		})

@@ -4,14 +4,20 @@ import (
 	"context"
 	"fmt"
 	"time"
+
+	"github.com/jackc/pgx/v5"
 )
 
 // RecordScreenView adds one to screen's count for the current UTC day.
 func (db *DB) RecordScreenView(ctx context.Context, screen string) error {
-	_, err := db.pool.Exec(ctx, `
+	var batch pgx.Batch
+	// Every view of a screen locks one row, so waiting for the disk would
+	// serialize them. A database crash can lose the last second's counts.
+	batch.Queue(`SELECT set_config('synchronous_commit', 'off', true)`)
+	batch.Queue(`
 		INSERT INTO screen_views (day, screen, view_count) VALUES ((now() AT TIME ZONE 'UTC')::date, $1, 1)
 		ON CONFLICT (day, screen) DO UPDATE SET view_count = screen_views.view_count + 1`, screen)
-	if err != nil {
+	if err := db.pool.SendBatch(ctx, &batch).Close(); err != nil {
 		return fmt.Errorf("record view of screen %q: %w", screen, err)
 	}
 	return nil
