@@ -20,3 +20,16 @@ test('a goal set from the tier comparison shows on the cruise after an offline r
   await expect(getVisibleText(page, 'Goal: Tier 04')).toBeVisible();
   await expect(getVisibleText(page, '1,240 points to go')).toBeVisible();
 });
+
+test('keeps the caret position while an adjustment is edited', async ({ page }) => {
+  await openApp(page, 'onboard');
+  await press(page, / status/);
+  await press(page, /^This program year, play/);
+  const input = page.getByLabel('Points not logged');
+  await input.fill('19');
+
+  await input.press('ArrowLeft');
+  await input.pressSequentially('23');
+
+  await expect(input).toHaveValue('1239');
+});

@@ -78,7 +78,7 @@ test('keeps the filters and the scroll position after going back', async ({ page
   await chooseFilter(page, 'Region', /^Caribbean/);
   await getSailingCards(page).first().hover();
   await page.mouse.wheel(0, 3000);
-  await expect(page.getByText('Include lower tiers')).not.toBeInViewport();
+  await expect(page.getByRole('switch', { name: 'Include lower tiers' })).not.toBeInViewport();
   const readCenterLabel = () =>
     page.evaluate(() =>
       [380, 440, 500]

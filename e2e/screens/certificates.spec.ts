@@ -253,6 +253,15 @@ defineScreenState('offer-pdf-no-viewer', async (page) => {
   await getVisibleText(page, 'No app here opens PDFs').waitFor();
 });
 
+defineScreenState('offer-pdf-storage-full', async (page) => {
+  await openLoadedCertificate(page);
+  await page.evaluate(() => {
+    Cache.prototype.put = () => Promise.reject(new Error('Injected write failure.'));
+  });
+  await press(page, /Open offer PDF/);
+  await getVisibleText(page, 'This PDF couldn’t be saved').waitFor();
+});
+
 defineScreenState('offer-pdf-loading', async (page) => {
   await page.route(PDF_URL_PATTERN, () => {});
   await openLoadedCertificate(page);

@@ -11,21 +11,13 @@ import {
   openAppWithData,
   openTab,
   press,
+  stallApi,
 } from '../support/fixtures';
+import { serveBundle, serveJson } from '../support/sailingActions';
 
+const MAY_CHART = { code: '2705C', month: '2027-05', series: 'C' };
 const TOTALS = [310, 720, 1200, 1760];
 const savedSailings = Object.values(SAILINGS).map((sailing) => buildSavedSailing(sailing));
-
-async function serveJson(page, path, json) {
-  await page.route(API_ORIGIN + path, (route) =>
-    route.fulfill({ json, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
-}
-
-/** Replaces the demo catalog's bundle, so that goals and saved sailings have known results. */
-async function serveBundle(page, bundle = buildBundle()) {
-  await serveJson(page, `/offer-bundles/${bundle.code}`, bundle);
-}
 
 async function openCruise(page, { totals = TOTALS, data = {}, ...cruiseFields } = {}) {
   const cruise = buildCruise(cruiseFields);
@@ -48,7 +40,7 @@ async function scrollToText(page, text) {
 
 function defineGoalState(name, options, expectedText) {
   defineScreenState(name, async (page) => {
-    await serveBundle(page);
+    await serveBundle(page, buildBundle());
     await openCruise(page, options);
     await getVisibleText(page, expectedText).waitFor();
     await scrollToText(page, 'Scan Desk QR');
@@ -95,7 +87,7 @@ defineScreenState('goal-tier-sheet', async (page) => {
 });
 
 defineScreenState('goal-cabin-sheet', async (page) => {
-  await serveBundle(page);
+  await serveBundle(page, buildBundle());
   await openCruise(page, { goal: buildGoal(buildCabinTarget('Balcony')) });
   await press(page, 'Change or remove goal');
   await page.getByRole('radio', { name: /^Junior Suite/ }).waitFor();
@@ -129,7 +121,7 @@ defineScreenState('comparison-rewards', async (page) => {
 });
 
 defineScreenState('comparison-saved-sailings', async (page) => {
-  await serveBundle(page);
+  await serveBundle(page, buildBundle());
   await openComparison(page, { totals: [2100], data: { savedSailings } });
   await scrollToText(page, 'Your saved sailings');
 });
@@ -161,15 +153,28 @@ defineScreenState('comparison-top-tier', async (page) => {
   await page.getByRole('heading', { name: 'Top tier' }).waitFor();
 });
 
-defineScreenState('comparison-loading', async (page) => {
+/** The row that opens Compare Tiers needs a chart, so the chart list changes as the screen opens. */
+async function openComparisonWithCharts(page, charts, handleBundleRequest) {
   await openCruise(page, { sailDate: '2027-05-16', totals: [] });
   await getVisibleText(page, 'What Tier 10 changes').waitFor();
-  await serveJson(page, '/offer-charts', {
-    charts: [{ code: '2705C', month: '2027-05', series: 'C' }],
-  });
-  await page.route(`${API_ORIGIN}/offer-bundles/2705C`, () => {});
+  await serveJson(page, '/offer-charts', { charts });
+  await page.route(`${API_ORIGIN}/offer-bundles/2705C`, handleBundleRequest);
   await press(page, /^What Tier \w+ changes/);
+}
+
+defineScreenState('comparison-loading', async (page) => {
+  await openComparisonWithCharts(page, [MAY_CHART], () => {});
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+});
+
+defineScreenState('comparison-nothing-stored', async (page) => {
+  await openComparisonWithCharts(page, [MAY_CHART], (route) => route.abort());
+  await page.getByRole('heading', { name: 'Connect to load this offer.' }).waitFor();
+});
+
+defineScreenState('comparison-no-chart', async (page) => {
+  await openComparisonWithCharts(page, [], (route) => route.abort());
+  await page.getByRole('button', { name: 'Open Tier Chart' }).waitFor();
 });
 
 defineScreenState('comparison-offline', async (page) => {
@@ -200,6 +205,28 @@ defineScreenState('status-levels', async (page) => {
 defineScreenState('status-couple', (page) => openStatus(page, 'couple', /^Partner · /));
 
 defineScreenState('status-extreme-values', (page) => openStatus(page, 'extreme-values'));
+
+async function openStatusFromSettings(page, scenario) {
+  await openApp(page, scenario);
+  await openTab(page, 'Settings');
+  await press(page, /^Annual status/i);
+}
+
+defineScreenState('status-no-points', async (page) => {
+  await openStatusFromSettings(page, 'fresh-install');
+  await getVisibleText(page, 'This program year').waitFor();
+});
+
+defineScreenState('status-loading', async (page) => {
+  await stallApi(page);
+  await openStatusFromSettings(page, 'fresh-install');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+});
+
+defineScreenState('status-offline', async (page) => {
+  await openStatusFromSettings(page, 'never-online');
+  await getVisibleText(page, 'Connect to see your status').waitFor();
+});
 
 defineScreenState('status-adjustment-error', async (page) => {
   await openStatus(page, 'onboard');

@@ -18,6 +18,7 @@ import {
   fetchFirstSailing,
   getSailingCards,
   serveBundle,
+  serveJson,
 } from '../support/sailingActions';
 
 const { western, cabo, alaska } = SAILINGS;
@@ -80,7 +81,7 @@ defineScreenState('browse-lower-tiers', async (page) => {
   await serveBundle(page, buildIrregularBundle());
   await browseCertificate(page, { cruises: [buildCruise()] });
   await press(page, 'Include lower tiers', 'switch');
-  await getVisibleText(page, 'Ask for 2701C07').waitFor();
+  await getVisibleText(page, /^Ask for 2701C07/).waitFor();
 });
 
 defineScreenState('browse-tier-of-cruise', async (page) => {
@@ -161,9 +162,7 @@ defineScreenState('find-loading', async (page) => {
 });
 
 defineScreenState('find-no-chart', async (page) => {
-  await page.route(`${API_ORIGIN}/offer-charts`, (route) =>
-    route.fulfill({ json: { charts: [] }, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  await serveJson(page, '/offer-charts', { charts: [] });
   await openFind(page);
   await getVisibleText(page, 'No chart is published yet').waitFor();
 });
@@ -201,6 +200,19 @@ defineScreenState('sailing-lower-tier-and-alternative', async (page) => {
     certificates: [buildCertificate({ offerCode: '2701C05' })],
   });
   await getVisibleText(page, 'Confirm with reservations').waitFor();
+});
+
+defineScreenState('sailing-own-list-missing', async (page) => {
+  await serveBundle(page, buildIrregularBundle());
+  await openSavedSailing(page, western, {
+    certificates: [buildCertificate({ offerCode: '2701C02' })],
+  });
+  await getVisibleText(page, /^Ask about 2701C02 first/).waitFor();
+});
+
+defineScreenState('sailing-not-on-chart', async (page) => {
+  await openSavedSailing(page, LONG_NAME_SAILING);
+  await getVisibleText(page, 'Not on the February chart').waitFor();
 });
 
 defineScreenState('sailing-several-certificates', async (page) => {

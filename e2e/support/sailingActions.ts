@@ -2,11 +2,15 @@ import { buildCertificate, buildPlayerData } from '../../test/builders/playerBui
 import { API_ORIGIN } from './environment';
 import { expect, openAppWithData, press } from './fixtures';
 
+export async function serveJson(page, path, json) {
+  await page.route(API_ORIGIN + path, (route) =>
+    route.fulfill({ json, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+}
+
 /** Replaces the demo catalog's bundle of the same code, for states that need particular rewards. */
 export async function serveBundle(page, bundle) {
-  await page.route(`${API_ORIGIN}/offer-bundles/${bundle.code}`, (route) =>
-    route.fulfill({ json: bundle, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  await serveJson(page, `/offer-bundles/${bundle.code}`, bundle);
 }
 
 /** Opens Browse Sailings for the certificate 2701C06. */

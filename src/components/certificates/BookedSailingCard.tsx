@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { SailingDetails } from '../../core/api/types';
-import { formatDateRange } from '../../core/dates/formatDate';
 import type { Certificate } from '../../features/certificates/domain/certificate';
-import { getArrivalDate } from '../../features/cruises/domain/cruiseDates';
+import { formatCruiseDates } from '../../features/cruises/domain/cruiseLabels';
 import { formatSailingTitle } from '../../features/sailings/domain/sailingLabels';
 import { RegionThumbnail } from '../art/RegionArt';
 import { Tile } from '../display/Tile';
 import { ListCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
+import { useIsLargeText } from '../layout/useWindowSizeClass';
 import { useBookingActions } from './useBookingActions';
 
 interface BookedSailingCardProps {
@@ -24,14 +24,21 @@ export function BookedSailingCard({
   bundleCode,
 }: BookedSailingCardProps): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { canAddCruise, addCruise } = useBookingActions(certificate);
   return (
     <ListCard>
       <ListRow
         title={formatSailingTitle(sailing)}
-        subtitle={`${sailing.ship} · ${formatDateRange(sailing.sailDate, getArrivalDate(sailing))}`}
-        leading={<RegionThumbnail region={sailing.region} size={42} />}
-        onPress={() => navigation.navigate('SailingDetail', { sailing, bundleCode })}
+        subtitle={`${sailing.ship}\n${formatCruiseDates(sailing)}`}
+        leading={!isLargeText && <RegionThumbnail region={sailing.region} size={42} />}
+        onPress={() =>
+          navigation.navigate('SailingDetail', {
+            sailing,
+            bundleCode,
+            certificateId: certificate.id,
+          })
+        }
       />
       {canAddCruise(sailing) && (
         <ListRow

@@ -6,7 +6,7 @@ import { useReservationsNumber } from '../../features/certificates/application/u
 import { toDialerUrl } from '../../features/certificates/domain/reservationsNumber';
 import { useDialog } from '../feedback/Dialog';
 import { Button, type ButtonVariant } from '../inputs/Button';
-import { copyText } from './useCopyOfferCode';
+import { copyText } from './copyText';
 
 export function CallReservationsButton({ variant }: { variant?: ButtonVariant }): ReactNode {
   const navigation = useNavigation();

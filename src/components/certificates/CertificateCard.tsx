@@ -20,7 +20,7 @@ import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { IconButton } from '../inputs/IconButton';
 import { Row } from '../layout/Row';
-import { useCopyOfferCode } from './useCopyOfferCode';
+import { copyText } from './copyText';
 
 const MAX_CODE_FONT_SIZE = 42;
 /** The width of a bold capital or digit, as a fraction of the font size. */
@@ -44,7 +44,6 @@ export function CertificateCard({
 }: CertificateCardProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
-  const copyOfferCode = useCopyOfferCode();
   const status = deadline ? getCertificateStatus({ ...deadline, bookedAt }, today) : 'active';
   const date = bookedAt ?? deadline?.bookBy;
 
@@ -96,7 +95,7 @@ export function CertificateCard({
                 label="Copy offer code"
                 variant="plain"
                 color="onAccent"
-                onPress={() => copyOfferCode(offerCode)}
+                onPress={() => void copyText(offerCode)}
               />
             </View>
           </Row>

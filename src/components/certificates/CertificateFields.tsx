@@ -2,11 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import type { CalendarDate } from '../../core/dates/calendarDate';
 import { useToday } from '../../core/dates/CurrentTimeProvider';
-import { formatDateRange } from '../../core/dates/formatDate';
 import type { CertificateForm } from '../../features/certificates/application/useCertificateForm';
 import type { Deadline } from '../../features/certificates/domain/certificateDraft';
 import type { Cruise } from '../../features/cruises/domain/cruise';
-import { getArrivalDate } from '../../features/cruises/domain/cruiseDates';
+import { formatCruiseDates } from '../../features/cruises/domain/cruiseLabels';
 import { usePlayerData } from '../../features/player/application/PlayerProvider';
 import { useIsSharedPhone } from '../../features/player/application/useHolderNames';
 import { formatHolderName } from '../../features/player/domain/holder';
@@ -69,7 +68,7 @@ function CruiseField({
   }
 
   const cruiseOptions = cruises.map((cruise) => {
-    const dates = formatDateRange(cruise.sailDate, getArrivalDate(cruise));
+    const dates = formatCruiseDates(cruise);
     return {
       value: cruise.id,
       title: cruise.shipName,

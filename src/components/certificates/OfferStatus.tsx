@@ -20,7 +20,7 @@ export function OfferStatus({ bundle, offer }: OfferLookup): ReactNode {
   };
 
   if (bundle.data && offer && offer.sailingCount !== null) {
-    const summary = summarizeOffer(bundle.data, offer.code, today);
+    const summary = summarizeOffer(bundle.data, offer, today);
     return (
       <>
         <SavedCopyBanner resource={bundle} />
@@ -31,7 +31,7 @@ export function OfferStatus({ bundle, offer }: OfferLookup): ReactNode {
               label: summary.sailingCount === 1 ? 'sailing' : 'sailings',
             },
             { value: summary.bestCabinType ?? 'None', label: 'best cabin' },
-            { value: formatInteger(summary.twoFareSailingCount), label: 'cover 2 fares' },
+            { value: formatInteger(summary.twoFareCount), label: 'cover 2 fares' },
           ]}
         />
       </>

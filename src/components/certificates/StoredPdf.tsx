@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../core/services/ServicesContext';
@@ -14,10 +14,18 @@ interface StoredPdfProps {
 export function StoredPdf({ fileName, onOpenInBrowser }: StoredPdfProps): ReactNode {
   const { pdfViewer } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
+  // Android rejects a second launch while the first is pending, which would read as a missing viewer.
+  const isViewerOpen = useRef(false);
 
   const openExternalViewer = useCallback(() => {
-    if (pdfViewer.kind === 'external') {
-      pdfViewer.openFile(fileName).catch(() => setHasFailed(true));
+    if (pdfViewer.kind === 'external' && !isViewerOpen.current) {
+      isViewerOpen.current = true;
+      void pdfViewer
+        .openFile(fileName)
+        .catch(() => setHasFailed(true))
+        .finally(() => {
+          isViewerOpen.current = false;
+        });
     }
   }, [pdfViewer, fileName]);
   useEffect(openExternalViewer, [openExternalViewer]);

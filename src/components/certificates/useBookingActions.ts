@@ -2,13 +2,13 @@ import type { SailingDetails } from '../../core/api/types';
 import { useToday } from '../../core/dates/CurrentTimeProvider';
 import { formatDate } from '../../core/dates/formatDate';
 import type { Certificate } from '../../features/certificates/domain/certificate';
-import { hasCruiseForSailing } from '../../features/certificates/domain/certificateQueries';
 import {
   markBooked,
   undoBooking,
   updateCertificate,
 } from '../../features/certificates/domain/certificateUpdates';
 import { useAddSailingAsCruise } from '../../features/cruises/application/useAddSailingAsCruise';
+import { findCruiseForSailing } from '../../features/cruises/domain/sailingMatch';
 import {
   usePlayerData,
   usePlayerStore,
@@ -40,7 +40,7 @@ export function useBookingActions(certificate: Certificate): BookingActions {
   const { id, holderName, bookedAt, bookedSailing, checkInReminderAt } = certificate;
 
   const canAddCruise = (sailing: SailingDetails): boolean =>
-    !hasCruiseForSailing(cruises, sailing, holderName);
+    !findCruiseForSailing(cruises, sailing, holderName);
 
   const addCruise = async (sailing: SailingDetails): Promise<void> => {
     const guests = Math.min(guestCount, sailing.maxGuests);
@@ -50,7 +50,7 @@ export function useBookingActions(certificate: Certificate): BookingActions {
     }
   };
 
-  /** Puts back the booking fields as they were when the action began. */
+  /** Restores the booking fields as they were when the action began. */
   const undoAction = {
     label: 'Undo',
     onPress: () =>

@@ -7,11 +7,12 @@ import { NO_TIER_NAME } from '../../features/planning/domain/comparisonLabels';
 import type { TierPair } from '../../features/planning/domain/tierComparison';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeProvider';
+import { HeroProgressBar } from '../cruises/HeroProgressBar';
+import { SunsetCard } from '../cruises/SunsetCard';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { ScalePressable } from '../inputs/ScalePressable';
 import { Row } from '../layout/Row';
-import { HeroCard } from './HeroCard';
 
 interface ComparisonHeroProps {
   pair: TierPair;
@@ -23,29 +24,32 @@ export function ComparisonHero({ pair, points, onChooseTier }: ComparisonHeroPro
   const styles = useStyles();
   const { currentTier, higherTier } = pair;
   const progress = getTierProgress(currentTier ? [currentTier, higherTier] : [higherTier], points);
-  return (
-    <HeroCard
-      fraction={progress.fraction}
-      progressText={formatTierProgress(progress)}
-      thresholdText={formatInteger(higherTier.minPoints)}
-    >
-      <Row style={styles.tiers}>
-        <View accessible style={styles.column}>
-          <TierColumn label="You have" name={currentTier?.name ?? NO_TIER_NAME} points={points} />
+  const tierRow = (
+    <Row style={styles.tiers}>
+      <View accessible style={styles.column}>
+        <TierColumn label="You have" name={currentTier?.name ?? NO_TIER_NAME} points={points} />
+      </View>
+      <Icon name="arrow-forward" size={18} color="onDarkSecondary" />
+      <ScalePressable
+        label={`Compare with: ${higherTier.name}`}
+        onPress={onChooseTier}
+        style={[styles.column, styles.picker]}
+      >
+        <TierColumn label="Compare" name={higherTier.name} points={higherTier.minPoints} />
+        <View style={styles.chevron}>
+          <Icon name="chevron-down" size={16} color="onDark" />
         </View>
-        <Icon name="arrow-forward" size={18} color="onDarkSecondary" />
-        <ScalePressable
-          label={`Compare with: ${higherTier.name}`}
-          onPress={onChooseTier}
-          style={[styles.column, styles.picker]}
-        >
-          <TierColumn label="Compare" name={higherTier.name} points={higherTier.minPoints} />
-          <View style={styles.chevron}>
-            <Icon name="chevron-down" size={16} color="onDark" />
-          </View>
-        </ScalePressable>
-      </Row>
-    </HeroCard>
+      </ScalePressable>
+    </Row>
+  );
+  return (
+    <SunsetCard sky={tierRow}>
+      <HeroProgressBar
+        fraction={progress.fraction}
+        text={formatTierProgress(progress)}
+        thresholdText={formatInteger(higherTier.minPoints)}
+      />
+    </SunsetCard>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '../../core/format/formatNumber';
 import type { Cruise } from '../../features/cruises/domain/cruise';
 import { updateCruise } from '../../features/cruises/domain/cruiseUpdates';
 import { useCruisePlan } from '../../features/planning/application/useCruisePlan';
@@ -13,6 +12,7 @@ import {
   listGoalNotes,
 } from '../../features/planning/domain/goalLabels';
 import { useUpdatePlayerData } from '../../features/player/application/PlayerProvider';
+import { formatCoveredFares } from '../../features/sailings/domain/rewardLabels';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../display/AppText';
 import { Note } from '../display/Note';
@@ -72,7 +72,7 @@ function GoalCardContent({ cruise, goal }: { cruise: Cruise; goal: Goal }): Reac
           {resolution.reward.cabinType !== formatGoalName(target) && (
             <Pill tone="accent" icon="bed" label={resolution.reward.cabinType} />
           )}
-          <Pill label={`Covers ${formatCount(resolution.reward.coveredGuestCount, 'fare')}`} />
+          <Pill label={formatCoveredFares(resolution.reward)} />
         </Row>
       )}
       {resolution?.tier && <GoalProgress tier={resolution.tier} points={points} isPast={isPast} />}

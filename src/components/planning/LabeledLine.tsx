@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../display/AppText';
 import { Row } from '../layout/Row';
+import { PhraseText } from '../sailings/PhraseText';
 
 /** One side of a two-line comparison. */
 export function LabeledLine({ label, text }: { label: string; text: string }): ReactNode {
@@ -11,9 +12,9 @@ export function LabeledLine({ label, text }: { label: string; text: string }): R
       <AppText variant="captionBold" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {text}
-      </AppText>
+      <View style={styles.text}>
+        <PhraseText text={text} />
+      </View>
     </Row>
   );
 }
@@ -21,4 +22,5 @@ export function LabeledLine({ label, text }: { label: string; text: string }): R
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
   label: { minWidth: 48, flexShrink: 0 },
+  text: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { Tile } from '../display/Tile';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
+import { useIsLargeText } from '../layout/useWindowSizeClass';
 import { SAILING_EFFECT_STYLES } from './sailingEffects';
 
 const COUNTED_EFFECTS = [
@@ -20,6 +21,7 @@ const COUNTED_EFFECTS = [
 ] as const;
 
 export function SailingCountSection({ comparison }: { comparison: TierComparison }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Section title="Sailings">
       <Row isWrapping style={styles.grid}>
@@ -32,15 +34,13 @@ export function SailingCountSection({ comparison }: { comparison: TierComparison
               accessible
               role="group"
               aria-label={`${label}: ${formatCount(count, 'sailing')}`}
-              style={styles.cell}
+              style={[styles.cell, isLargeText && styles.fullWidthCell]}
             >
               <Row isSpaceBetween>
                 <AppText variant="title">{formatInteger(count)}</AppText>
                 <Tile icon={icon} tone={count > 0 ? tone : 'neutral'} size={34} />
               </Row>
-              <AppText variant="rowTitle" maxFontSizeMultiplier={1.1}>
-                {label}
-              </AppText>
+              <AppText variant="rowTitle">{label}</AppText>
               <AppText variant="caption" color="textSecondary">
                 {description}
               </AppText>
@@ -58,4 +58,5 @@ export function SailingCountSection({ comparison }: { comparison: TierComparison
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch', gap: spacing.md },
   cell: { flexBasis: '40%', flexGrow: 1, gap: 1 },
+  fullWidthCell: { flexBasis: '100%' },
 });

@@ -6,6 +6,7 @@ import { formatDate } from '../../core/dates/formatDate';
 import { formatOutcome, NO_TIER_NAME } from '../../features/planning/domain/comparisonLabels';
 import { compareSailings, type TierPair } from '../../features/planning/domain/tierComparison';
 import { usePlayerData } from '../../features/player/application/PlayerProvider';
+import { formatSailingTitle } from '../../features/sailings/domain/sailingLabels';
 import { spacing } from '../../theme/metrics';
 import { RegionThumbnail } from '../art/RegionArt';
 import { Pill } from '../display/Pill';
@@ -14,11 +15,13 @@ import { ListCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
+import { useIsLargeText } from '../layout/useWindowSizeClass';
 import { LabeledLine } from './LabeledLine';
 import { SAILING_EFFECT_STYLES } from './sailingEffects';
 
 export function SavedEffectSection({ pair }: { pair: TierPair }): ReactNode {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const sailings = usePlayerData((data) => data.savedSailings).map(({ snapshot }) => snapshot);
   const comparisons = compareSailings(pair, sailings, today);
   return (
@@ -34,8 +37,8 @@ export function SavedEffectSection({ pair }: { pair: TierPair }): ReactNode {
         {comparisons.map(({ sailing, currentOutcome, higherOutcome, effect }) => (
           <View key={sailing.id} accessible>
             <ListRow
-              leading={<RegionThumbnail region={sailing.region} size={42} />}
-              title={sailing.itinerary}
+              leading={!isLargeText && <RegionThumbnail region={sailing.region} size={42} />}
+              title={formatSailingTitle(sailing)}
               subtitle={`${sailing.ship} · ${formatDate(sailing.sailDate)}`}
             />
             <View style={styles.details}>

@@ -10,19 +10,16 @@ import {
 } from '../../features/planning/domain/statusLabels';
 import { spacing } from '../../theme/metrics';
 import { HeroPoints } from '../cruises/HeroPoints';
+import { HeroProgressBar } from '../cruises/HeroProgressBar';
+import { SunsetCard } from '../cruises/SunsetCard';
 import { AppText } from '../display/AppText';
 import { Pill } from '../display/Pill';
 import { Row } from '../layout/Row';
-import { HeroCard } from './HeroCard';
 
 export function StatusHero({ status }: { status: AnnualStatus }): ReactNode {
   const { heldLevel, nextLevel, currentYear, fraction } = status;
-  return (
-    <HeroCard
-      fraction={fraction}
-      progressText={formatStatusProgress(status)}
-      thresholdText={nextLevel && formatInteger(nextLevel.minPoints)}
-    >
+  const summary = (
+    <>
       <Row isWrapping style={styles.badges}>
         <Pill tone="solid" icon="star" label={`${heldLevel.name} status`} />
         <AppText variant="caption" color="onDark">
@@ -34,7 +31,16 @@ export function StatusHero({ status }: { status: AnnualStatus }): ReactNode {
           {`Since ${formatDate(currentYear.startDate)}`}
         </AppText>
       </HeroPoints>
-    </HeroCard>
+    </>
+  );
+  return (
+    <SunsetCard sky={summary}>
+      <HeroProgressBar
+        fraction={fraction}
+        text={formatStatusProgress(status)}
+        thresholdText={nextLevel && formatInteger(nextLevel.minPoints)}
+      />
+    </SunsetCard>
   );
 }
 

@@ -8,6 +8,7 @@ import { Icon } from '../display/Icon';
 import { Tile } from '../display/Tile';
 import { ListCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 import { useSaveGoal } from './useSaveGoal';
 
 interface TierGoalActionProps {
@@ -19,6 +20,7 @@ interface TierGoalActionProps {
 export function TierGoalAction({ cruiseId, offerCode }: TierGoalActionProps): ReactNode {
   const cruise = useCruise(cruiseId);
   const { source, points, isPast } = useCruisePlan(cruise);
+  const isNarrowWindow = useIsNarrowWindow();
   const saveGoal = useSaveGoal();
   const tier = source?.chart.tiers.find((chartTier) => chartTier.offerCode === offerCode);
   if (!cruise || !source || !tier || isPast || points >= tier.minPoints) {
@@ -29,7 +31,7 @@ export function TierGoalAction({ cruiseId, offerCode }: TierGoalActionProps): Re
   return (
     <ListCard>
       <ListRow
-        leading={<Tile icon="flag" tone={isGoal ? 'solid' : 'accent'} />}
+        leading={!isNarrowWindow && <Tile icon="flag" tone={isGoal ? 'solid' : 'accent'} />}
         title={isGoal ? `Your goal: ${tier.name}` : `Set ${tier.name} as your goal`}
         subtitle={`${formatCount(tier.minPoints - points, 'point')} to go on ${cruise.shipName}`}
         trailing={

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { OfferChartSummary } from '../../core/api/types';
 import { formatMonthName } from '../../core/dates/formatDate';
 import { Chip } from '../inputs/Chip';
+import { useIsLargeText } from '../layout/useWindowSizeClass';
 import { ChartPickerSheet } from '../offers/ChartPickerSheet';
 
 interface ChartPickerProps {
@@ -14,11 +15,12 @@ interface ChartPickerProps {
 
 export function ChartPicker({ chart, isCompact, onSelect }: ChartPickerProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const monthName = formatMonthName(chart.month);
   return (
     <>
       <Chip
-        label={`${isCompact ? monthName.slice(0, 3) : monthName} chart`}
+        label={`${isCompact || isLargeText ? monthName.slice(0, 3) : monthName} chart`}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useHolderLabel } from '../../features/player/application/useHolderNames';
 import type { Coverage } from '../../features/sailings/domain/coverage';
+import { isCabinReward } from '../../features/sailings/domain/reward';
 import {
   BONUS_CONDITION_TEXT,
   formatGuestCoverage,
@@ -13,26 +14,30 @@ import {
   listBonusTexts,
 } from '../../features/sailings/domain/rewardLabels';
 import { spacing } from '../../theme/metrics';
-import { useCopyOfferCode } from '../certificates/useCopyOfferCode';
+import { copyText } from '../certificates/copyText';
 import { Note } from '../display/Note';
 import { Tile } from '../display/Tile';
 import { Banner } from '../feedback/Banner';
 import { IconButton } from '../inputs/IconButton';
 import { ListCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 
 interface OfferAdviceCardProps {
   coverage: Coverage;
+  /** False if the certificate's own list is missing or partial, and may have the sailing. */
+  isVerified: boolean;
   guestCount: number | null;
   onMarkBooked: () => void;
 }
 
 export function OfferAdviceCard({
   coverage,
+  isVerified,
   guestCount,
   onMarkBooked,
 }: OfferAdviceCardProps): ReactNode {
-  const copyOfferCode = useCopyOfferCode();
+  const isNarrowWindow = useIsNarrowWindow();
   const { certificate, listing, isLowerTier, alternative } = coverage;
   const { offer, reward } = listing;
   const holderLabel = useHolderLabel(certificate.holderName);
@@ -42,7 +47,7 @@ export function OfferAdviceCard({
     <ListCard>
       <ListRow
         isHighlighted
-        leading={<Tile icon="call" tone="solid" />}
+        leading={!isNarrowWindow && <Tile icon="call" tone="solid" />}
         title={`Ask for ${offer.code}`}
         subtitle={formatRewardSummary(reward)}
         trailing={
@@ -50,7 +55,7 @@ export function OfferAdviceCard({
             icon="copy-outline"
             label={`Copy ${offer.code}`}
             variant="plain"
-            onPress={() => copyOfferCode(offer.code)}
+            onPress={() => void copyText(offer.code)}
           />
         }
       />
@@ -59,12 +64,16 @@ export function OfferAdviceCard({
           <Banner
             icon="alert-circle"
             title="Confirm with reservations"
-            message={`This is a lower tier than your certificate, ${certificate.offerCode}.`}
+            message={
+              isVerified
+                ? `This is a lower tier than your certificate, ${certificate.offerCode}.`
+                : `Ask about ${certificate.offerCode} first. Its full list isn’t available, and ${offer.code} is a lower tier.`
+            }
           />
         )}
         {holderLabel !== null && <Note icon="person-outline" text={`Holder: ${holderLabel}`} />}
         <Note icon="people-outline" text={formatGuestCoverage(reward, guestCount)} />
-        {reward.isGuaranteeCabin && reward.coveredGuestCount > 0 && (
+        {reward.isGuaranteeCabin && isCabinReward(reward) && (
           <Note icon="bed-outline" text={`${GUARANTEE_CABIN_TEXT}.`} />
         )}
         {bonusTexts.length > 0 && (

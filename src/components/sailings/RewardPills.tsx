@@ -1,21 +1,27 @@
 import type { ReactNode } from 'react';
 
 import type { Reward } from '../../core/api/types';
-import { formatCoveredFares, formatRewardTitle } from '../../features/sailings/domain/rewardLabels';
+import { isCabinReward, isTwoFareReward } from '../../features/sailings/domain/reward';
+import {
+  formatCoveredFares,
+  formatFareCount,
+  formatRewardTitle,
+} from '../../features/sailings/domain/rewardLabels';
 import { Pill } from '../display/Pill';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 
 export function RewardPills({ reward }: { reward: Reward }): ReactNode {
-  const { coveredGuestCount } = reward;
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <>
       <Pill
         tone="accent"
-        icon={coveredGuestCount > 0 ? 'bed' : 'pricetag'}
+        icon={isCabinReward(reward) ? 'bed' : 'pricetag'}
         label={formatRewardTitle(reward)}
       />
       <Pill
-        tone={coveredGuestCount >= 2 ? 'success' : 'neutral'}
-        label={formatCoveredFares(reward)}
+        tone={isTwoFareReward(reward) ? 'success' : 'neutral'}
+        label={isNarrowWindow ? formatFareCount(reward) : formatCoveredFares(reward)}
       />
     </>
   );

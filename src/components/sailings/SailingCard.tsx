@@ -13,6 +13,7 @@ import { AppText } from '../display/AppText';
 import { ScalePressable } from '../inputs/ScalePressable';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
+import { useIsLargeText } from '../layout/useWindowSizeClass';
 
 export const THUMBNAIL_SIZE = 72;
 
@@ -38,6 +39,7 @@ export function SailingCard({
   actions,
   ...pressableProps
 }: SailingCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const title = formatSailingTitle(sailing);
   const shipAndPort = formatShipAndPort(sailing);
   const schedule = formatSailingSchedule(sailing);
@@ -48,9 +50,11 @@ export function SailingCard({
         label={[title, shipAndPort, schedule, caption].filter(Boolean).join(', ')}
         style={styles.summary}
       >
-        <View style={isMuted && styles.muted}>
-          <RegionThumbnail region={sailing.region} size={THUMBNAIL_SIZE} />
-        </View>
+        {!isLargeText && (
+          <View style={isMuted && styles.muted}>
+            <RegionThumbnail region={sailing.region} size={THUMBNAIL_SIZE} />
+          </View>
+        )}
         <View style={styles.texts}>
           <AppText variant="label" color={isMuted ? 'textSecondary' : 'accentText'}>
             {schedule}

@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SailingDetails } from '../../core/api/types';
 import { useToday } from '../../core/dates/CurrentTimeProvider';
-import { formatDateRange } from '../../core/dates/formatDate';
-import { getArrivalDate } from '../../features/cruises/domain/cruiseDates';
+import { formatCruiseDates } from '../../features/cruises/domain/cruiseLabels';
 import { hasDeparted } from '../../features/sailings/domain/listing';
 import {
   formatSailingTitle,
@@ -21,6 +20,7 @@ import { IconButton } from '../inputs/IconButton';
 import { FadeIn } from '../layout/FadeIn';
 import { Row } from '../layout/Row';
 import { useBottomInset } from '../layout/useContentPadding';
+import { PhraseText } from './PhraseText';
 
 const BANNER_HEIGHT = 184;
 const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
@@ -79,9 +79,7 @@ export function SailingLayout({
               <AppText role="heading" variant="title">
                 {title}
               </AppText>
-              <AppText variant="caption" color="textSecondary">
-                {`${formatShipAndPort(sailing)} · ${formatDateRange(sailing.sailDate, getArrivalDate(sailing))}`}
-              </AppText>
+              <PhraseText text={`${formatShipAndPort(sailing)} · ${formatCruiseDates(sailing)}`} />
             </View>
             {hasDeparted(sailing, today) && (
               <Banner icon="time" title="This sailing has departed" />

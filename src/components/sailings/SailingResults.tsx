@@ -15,9 +15,10 @@ import type { Listing } from '../../features/sailings/domain/listing';
 import { formatFareNote } from '../../features/sailings/domain/rewardLabels';
 import { EMPTY_FILTERS } from '../../features/sailings/domain/sailingFilter';
 import { spacing } from '../../theme/metrics';
-import { Note } from '../display/Note';
+import { AppText } from '../display/AppText';
 import { EmptyState } from '../feedback/EmptyState';
 import { Button } from '../inputs/Button';
+import { Row } from '../layout/Row';
 import { CardList } from './CardList';
 import { FilterBar } from './FilterBar';
 import { ListingCard } from './ListingCard';
@@ -28,6 +29,8 @@ interface SailingResultsProps {
   guestCount: number | null;
   /** Shown if there is no sailing even before filtering. */
   emptyState: ReactElement;
+  /** Shown beside the fare note. */
+  headerControl?: ReactNode;
   getCaption: (listing: Listing) => string | undefined;
   /** Must be memoized, or every card renders on each keystroke. */
   onOpen: (sailing: SailingDetails) => void;
@@ -39,6 +42,7 @@ export function SailingResults({
   bundle,
   guestCount,
   emptyState,
+  headerControl,
   getCaption,
   onOpen,
   children,
@@ -73,7 +77,14 @@ export function SailingResults({
         ListHeaderComponent={
           <View style={styles.header}>
             {children}
-            {results.length > 0 && <Note text={formatFareNote(guestCount)} />}
+            <Row isWrapping>
+              {results.length > 0 && (
+                <AppText variant="caption" color="textSecondary" style={styles.fareNote}>
+                  {formatFareNote(guestCount)}
+                </AppText>
+              )}
+              {headerControl}
+            </Row>
           </View>
         }
         ListEmptyComponent={entries.length > 0 ? noMatchState : emptyState}
@@ -82,4 +93,7 @@ export function SailingResults({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.sm, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  fareNote: { flexBasis: '45%', flexGrow: 1, paddingLeft: 2, fontSize: 12, lineHeight: 16 },
+});

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StoredPdf } from '../../components/certificates/StoredPdf';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { SkeletonList } from '../../components/feedback/Skeleton';
 import { showToast } from '../../components/feedback/Toast';
+import { Button } from '../../components/inputs/Button';
 import { IconButton } from '../../components/inputs/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/navigation/StackHeader';
@@ -27,6 +29,25 @@ export function OfferPdfScreen({ route }: StackScreenProps<'OfferPdf'>): ReactNo
     );
   };
 
+  const fallback = pdf.hasWriteError ? (
+    <EmptyState
+      icon="download"
+      title="This PDF couldn’t be saved"
+      message="Your phone’s storage may be full. Free up some space, or read it in your browser."
+    >
+      <Button label="Open in browser" icon="globe-outline" onPress={openInBrowser} />
+      <Button
+        label="Retry"
+        icon="refresh"
+        variant="secondary"
+        isLoading={pdf.isRequestPending}
+        onPress={pdf.retry}
+      />
+    </EmptyState>
+  ) : (
+    <ResourceFallback resource={pdf} skeleton={<SkeletonList rowCount={9} tileSize={28} />} />
+  );
+
   return (
     <Screen
       isScrollable={!isEmbedded}
@@ -41,7 +62,7 @@ export function OfferPdfScreen({ route }: StackScreenProps<'OfferPdf'>): ReactNo
       <View style={[styles.content, isEmbedded && styles.embedded]}>
         <SavedCopyBanner resource={pdf} />
         {pdf.data === null ? (
-          <ResourceFallback resource={pdf} skeleton={<SkeletonList rowCount={9} tileSize={28} />} />
+          fallback
         ) : (
           <StoredPdf fileName={pdf.data} onOpenInBrowser={openInBrowser} />
         )}

@@ -114,6 +114,17 @@ describe('Certificate Detail', () => {
     await waitFor(() => expect(app.readStoredData().certificates).toEqual([]));
   });
 
+  it('is returned to, not opened again, from its booked sailing', async () => {
+    await openCertificate({ bookedAt: '2027-01-05', bookedSailing: SAILINGS.western });
+    await press(/^Western Caribbean/);
+    await press('View');
+
+    expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual([
+      'Tabs',
+      'CertificateDetail',
+    ]);
+  });
+
   it('explains a certificate that no longer exists', async () => {
     await openCertificate({ id: 'another-id' });
 
@@ -331,6 +342,23 @@ describe('the offer PDF', () => {
     await app.returnToForeground();
 
     expect(app.services.pdfViewer.openFile.mock.calls).toEqual([['2701C06.pdf']]);
+  });
+
+  it('does not launch the external viewer while a launch is pending', async () => {
+    const app = await openCertificate();
+    app.services.pdfViewer.openFile.mockReturnValue(new Promise(() => {}));
+    await press(/^Open offer PDF/);
+    await press('Open PDF');
+
+    expect(app.services.pdfViewer.openFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('names the storage, not the connection, if the file cannot be written', async () => {
+    const app = await openCertificate();
+    app.services.fileCache.shouldFail = (operation) => operation === 'write';
+    await press(/^Open offer PDF/);
+
+    expect(await screen.findByText('This PDF couldn’t be saved')).toBeOnTheScreen();
   });
 
   it('opens offline after a restart, with the date of the copy', async () => {

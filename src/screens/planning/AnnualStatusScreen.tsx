@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Button } from '../../components/inputs/Button';
 import { Chip } from '../../components/inputs/Chip';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/navigation/StackHeader';
-import { ResourceFallback } from '../../components/offers/ResourceFallback';
 import { PlanningSkeleton } from '../../components/planning/PlanningSkeleton';
 import { StatusHero } from '../../components/planning/StatusHero';
 import { StatusLevelSection } from '../../components/planning/StatusLevelSection';
@@ -20,6 +21,23 @@ export function AnnualStatusScreen({ route }: StackScreenProps<'AnnualStatus'>):
   const [selectedHolderName, setSelectedHolderName] = useState(route.params?.holderName ?? null);
   const status =
     statuses.find(({ holderName }) => isSameHolder(holderName, selectedHolderName)) ?? statuses[0];
+
+  const fallback = program.error ? (
+    <EmptyState
+      icon="cloud-offline"
+      title="Connect to see your status"
+      message="The status levels aren’t on this phone yet. Once loaded, they work without a connection."
+    >
+      <Button
+        label="Retry"
+        icon="refresh"
+        isLoading={program.isRequestPending}
+        onPress={program.retry}
+      />
+    </EmptyState>
+  ) : (
+    <PlanningSkeleton />
+  );
 
   return (
     <Screen header={<StackHeader title="Annual Status" subtitle="Points across all cruises" />}>
@@ -53,7 +71,7 @@ export function AnnualStatusScreen({ route }: StackScreenProps<'AnnualStatus'>):
           <StatusLevelSection levels={program.data.statusLevels} heldLevel={status.heldLevel} />
         </>
       ) : (
-        <ResourceFallback resource={program} skeleton={<PlanningSkeleton />} />
+        fallback
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { MissingCruiseState } from '../../components/cruises/MissingCruiseState';
+import { Button } from '../../components/inputs/Button';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/navigation/StackHeader';
 import { SavedCopyBanner } from '../../components/offers/SavedCopyBanner';
@@ -14,7 +15,10 @@ import { formatChartName } from '../../features/offers/domain/chartLabels';
 import { useCruisePlan } from '../../features/planning/application/useCruisePlan';
 import type { StackScreenProps } from '../../navigation/routes';
 
-export function TierComparisonScreen({ route }: StackScreenProps<'TierComparison'>): ReactNode {
+export function TierComparisonScreen({
+  route,
+  navigation,
+}: StackScreenProps<'TierComparison'>): ReactNode {
   const cruise = useCruise(route.params.cruiseId);
   const program = useProgram().data;
   const { cruiseChart, source, points } = useCruisePlan(cruise);
@@ -24,7 +28,16 @@ export function TierComparisonScreen({ route }: StackScreenProps<'TierComparison
     <Screen header={<StackHeader title="Compare Tiers" subtitle={subtitle} />}>
       {!cruise && <MissingCruiseState />}
       {cruise && !source && (
-        <CruiseChartFallback cruiseChart={cruiseChart} skeleton={<PlanningSkeleton />} />
+        <CruiseChartFallback
+          cruiseChart={cruiseChart}
+          skeleton={<PlanningSkeleton />}
+          action={
+            <Button
+              label="Open Tier Chart"
+              onPress={() => navigation.navigate('TierChart', { cruiseId: cruise.id })}
+            />
+          }
+        />
       )}
       {cruise && source && (
         <>

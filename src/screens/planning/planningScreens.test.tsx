@@ -119,8 +119,8 @@ describe('a goal', () => {
       const app = await publishChart();
       await app.restart();
       await app.navigate('CruiseDetail', { cruiseId });
-      expect(await screen.findByText('Tier 05 · 2,500 points')).toBeOnTheScreen();
-      expect(screen.getByText('Tier 05 · 2,000 points')).toBeOnTheScreen();
+      expect(await screen.findByLabelText('Tier 05 · 2,500 points')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Tier 05 · 2,000 points')).toBeOnTheScreen();
     });
 
     test('hides the notice once it is acknowledged', async () => {
@@ -160,7 +160,7 @@ describe('a goal', () => {
 
   test('for a cabin is not offered without an upcoming or current cruise', async () => {
     await launchSailing([buildCruise({ sailDate: '2026-12-01' })]);
-    await screen.findAllByText('Junior Suite');
+    await screen.findByLabelText(/^Tier 03, .*Junior Suite/);
     expect(screen.queryByText('Set a cabin as your goal')).toBeNull();
   });
 
@@ -203,8 +203,8 @@ describe('Compare Tiers', () => {
     await launchComparison({
       data: buildOnboardData([1760], { savedSailings: [buildSavedSailing(southern)] }),
     });
-    expect(await screen.findByText('Ocean View · 2 fares · $50 free play')).toBeOnTheScreen();
-    expect(screen.getByText('Balcony · 2 fares · $100 free play')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Ocean View · 2 fares · $50 free play')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Balcony · 2 fares · $100 free play')).toBeOnTheScreen();
   });
 
   test('says when the chart is a preview', async () => {
@@ -239,6 +239,12 @@ describe('Compare Tiers', () => {
     ).toBeOnTheScreen();
   });
 
+  test('leads to Tier Chart if the cruise has no chart', async () => {
+    const app = await launchComparison({ bundles: [] });
+    await press('Open Tier Chart');
+    expect(app.getRouteName()).toBe('TierChart');
+  });
+
   test('works from the stored chart in airplane mode', async () => {
     const app = await launchComparison();
     await app.waitForStoredFile('bundle-2701C.json');
@@ -257,8 +263,8 @@ describe('Annual Status', () => {
     await press('Save');
   }
 
-  function launchStatus() {
-    return launchScreen('AnnualStatus', undefined, { data: buildOnboardData([1760]) });
+  function launchStatus(options = {}) {
+    return launchScreen('AnnualStatus', undefined, { data: buildOnboardData([1760]), ...options });
   }
 
   test('is absent from the home screen until a night is logged', async () => {
@@ -282,6 +288,19 @@ describe('Annual Status', () => {
     });
     await press(/^Partner · Choice status/);
     expect(await screen.findByText('2,000 points to Prime')).toBeOnTheScreen();
+  });
+
+  test('shows a skeleton while the program loads', async () => {
+    await launchStatus({ fault: 'delayed' });
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('loads on Retry after a failure with nothing stored', async () => {
+    const app = await launchStatus({ fault: 'offline' });
+    await screen.findByText('Connect to see your status');
+    app.server.fault = null;
+    await press('Retry');
+    expect(await screen.findByText('740 points to Prime')).toBeOnTheScreen();
   });
 
   test('counts an adjustment for this year', async () => {

@@ -1,17 +1,15 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
-import { Note } from '../../components/display/Note';
 import { Banner } from '../../components/feedback/Banner';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { SkeletonList } from '../../components/feedback/Skeleton';
-import { Button } from '../../components/inputs/Button';
-import { SwitchRow } from '../../components/inputs/SwitchRow';
-import { ListCard } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
+import { useIsNarrowWindow } from '../../components/layout/useWindowSizeClass';
 import { StackHeader } from '../../components/navigation/StackHeader';
 import { ResourceFallback } from '../../components/offers/ResourceFallback';
 import { SavedCopyBanner } from '../../components/offers/SavedCopyBanner';
 import { TierGoalAction } from '../../components/planning/TierGoalAction';
+import { EmptyOfferState } from '../../components/sailings/EmptyOfferState';
+import { LowerTierSwitch } from '../../components/sailings/LowerTierSwitch';
 import { PreviewBanner } from '../../components/sailings/PreviewBanner';
 import { THUMBNAIL_SIZE } from '../../components/sailings/SailingCard';
 import { SailingResults } from '../../components/sailings/SailingResults';
@@ -34,6 +32,7 @@ export function BrowseSailingsScreen({
 }: StackScreenProps<'BrowseSailings'>): ReactNode {
   const { offerCode, certificateId, cruiseId } = route.params;
   const today = useToday();
+  const isNarrowWindow = useIsNarrowWindow();
   const resource = useOfferBundle(offerCode);
   const bundle = resource.data;
   const bundleCode = bundle?.code;
@@ -61,7 +60,9 @@ export function BrowseSailingsScreen({
     if (listing.offer.code === offerCode) {
       return undefined;
     }
-    return certificate ? `Ask for ${listing.offer.code}` : formatOfferTier(listing.offer);
+    return certificate
+      ? `Ask for ${listing.offer.code}\nConfirm with reservations`
+      : formatOfferTier(listing.offer);
   };
 
   const countSuffix =
@@ -69,71 +70,46 @@ export function BrowseSailingsScreen({
   const header = (
     <StackHeader
       title="Browse Sailings"
-      subtitle={`Offer ${offerCode}${countSuffix}`}
+      subtitle={`${isNarrowWindow ? '' : 'Offer '}${offerCode}${countSuffix}`}
       actions={entries.length > 0 && <SortButton search={search} />}
     />
   );
 
-  if (!bundle) {
-    const skeleton = <SkeletonList rowCount={6} tileSize={THUMBNAIL_SIZE} />;
-    return (
-      <Screen header={header}>
-        <ResourceFallback resource={resource} skeleton={skeleton} />
-      </Screen>
-    );
-  }
-
-  const emptyState = offer?.sailingCount ? (
-    <EmptyState
-      icon="boat"
-      title="Every sailing has departed"
-      message="Nothing on this offer’s list is still to come. A newer chart has later sailings."
-    >
-      <Button label="Find a sailing" onPress={() => navigation.popTo('Tabs', { screen: 'Find' })} />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon="document-text"
-      title="List not available"
-      message="This offer’s sailings appear here as soon as its list is published."
-    >
-      <Button label="Check again" isLoading={resource.isRequestPending} onPress={resource.retry} />
-    </EmptyState>
-  );
-
   return (
-    <Screen header={header} isScrollable={false}>
-      <SailingResults
-        search={search}
-        bundle={bundle}
-        guestCount={guestCount}
-        emptyState={emptyState}
-        getCaption={getCaption}
-        onOpen={openSailing}
-      >
-        <SavedCopyBanner resource={resource} />
-        {cruiseId && <PreviewBanner cruiseId={cruiseId} bundleCode={bundle.code} />}
-        {offer?.isPartial && (
-          <Banner
-            icon="information-circle"
-            title="This list is partial"
-            message="The offer may have more sailings than these."
-          />
-        )}
-        {cruiseId && !certificateId && <TierGoalAction cruiseId={cruiseId} offerCode={offerCode} />}
-        {lowerOffers.length > 0 && (
-          <ListCard>
-            <SwitchRow
-              title="Include lower tiers"
-              value={includesLowerTiers}
-              onChange={setIncludesLowerTiers}
+    <Screen header={header} isScrollable={!bundle}>
+      {bundle ? (
+        <SailingResults
+          search={search}
+          bundle={bundle}
+          guestCount={guestCount}
+          emptyState={<EmptyOfferState offer={offer} resource={resource} />}
+          headerControl={
+            lowerOffers.length > 0 && (
+              <LowerTierSwitch value={includesLowerTiers} onChange={setIncludesLowerTiers} />
+            )
+          }
+          getCaption={getCaption}
+          onOpen={openSailing}
+        >
+          <SavedCopyBanner resource={resource} />
+          {cruiseId && <PreviewBanner cruiseId={cruiseId} bundleCode={bundle.code} />}
+          {offer?.isPartial && (
+            <Banner
+              icon="information-circle"
+              title="This list is partial"
+              message="The offer may have more sailings than these."
             />
-          </ListCard>
-        )}
-        {includesLowerTiers && (
-          <Note icon="call-outline" text="Confirm a lower tier’s code with reservations." />
-        )}
-      </SailingResults>
+          )}
+          {cruiseId && !certificateId && (
+            <TierGoalAction cruiseId={cruiseId} offerCode={offerCode} />
+          )}
+        </SailingResults>
+      ) : (
+        <ResourceFallback
+          resource={resource}
+          skeleton={<SkeletonList rowCount={6} tileSize={THUMBNAIL_SIZE} />}
+        />
+      )}
     </Screen>
   );
 }

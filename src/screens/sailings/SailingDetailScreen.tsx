@@ -28,7 +28,7 @@ export function SailingDetailScreen({
   route,
   navigation,
 }: StackScreenProps<'SailingDetail'>): ReactNode {
-  const { sailing, cruiseId } = route.params;
+  const { sailing, certificateId, cruiseId } = route.params;
   const {
     certificates,
     isDeparted,
@@ -70,13 +70,18 @@ export function SailingDetailScreen({
           action={{
             label: 'View',
             onPress: () =>
-              navigation.navigate('CertificateDetail', { certificateId: bookedCertificate.id }),
+              navigation.navigate(
+                'CertificateDetail',
+                { certificateId: bookedCertificate.id },
+                { pop: bookedCertificate.id === certificateId },
+              ),
           }}
         />
       )}
       {selectedCoverage && (
         <OfferAdviceCard
           coverage={selectedCoverage}
+          isVerified={!unverifiedCertificates.includes(selectedCoverage.certificate)}
           guestCount={guestCount}
           onMarkBooked={() => setCertificateToBook(selectedCoverage.certificate)}
         />
@@ -88,16 +93,18 @@ export function SailingDetailScreen({
           onSelect={selectCertificate}
         />
       )}
-      {!selectedCoverage && !bookedCertificate && !isDeparted && bundle && (
-        <RequiredTierCard sailing={sailing} bundle={bundle} />
+      {!selectedCoverage && !bookedCertificate && !isDeparted && bundle?.chart && (
+        <RequiredTierCard sailing={sailing} bundle={bundle} chart={bundle.chart} />
       )}
       {bundle &&
-        unverifiedCertificates.map(({ id, offerCode }) => (
-          <Note
-            key={id}
-            text={`${offerCode} may cover this sailing too. Its full list isn’t available, so ask reservations.`}
-          />
-        ))}
+        unverifiedCertificates
+          .filter((certificate) => certificate !== selectedCoverage?.certificate)
+          .map(({ id, offerCode }) => (
+            <Note
+              key={id}
+              text={`${offerCode} may cover this sailing. Its full list isn’t available, so ask reservations.`}
+            />
+          ))}
       <Section
         title="Cabin by tier"
         action={chart && <ChartPicker chart={chart} onSelect={selectChart} />}

@@ -40,7 +40,9 @@ describe('Browse Sailings', () => {
 
     await includeLowerTiers();
 
-    expect(screen.getByRole('button', { name: /^Cabo.*Ask for 2701C07$/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Cabo.*Ask for 2701C07\sConfirm with reservations$/ }),
+    ).toBeOnTheScreen();
   });
 
   test('names the tier, not a code to ask for, without an active certificate', async () => {
@@ -289,7 +291,9 @@ describe('Saved', () => {
 
     await press(/^Western Caribbean/);
 
-    expect(await screen.findByText('Ocean Star · Miami · Feb 14 – 21, 2027')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Ocean Star · Miami · Feb 14 – 21, 2027'),
+    ).toBeOnTheScreen();
   });
 
   test('marks only the sailings that an active certificate covers', async () => {

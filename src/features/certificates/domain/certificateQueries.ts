@@ -1,4 +1,3 @@
-import type { SailingDetails } from '../../../core/api/types';
 import {
   countDaysBetween,
   toCalendarMonth,
@@ -8,7 +7,7 @@ import {
 import type { Cruise } from '../../cruises/domain/cruise';
 import { getArrivalDate } from '../../cruises/domain/cruiseDates';
 import { parseOfferCode } from '../../offers/domain/offerCode';
-import { isSameHolder, type HolderName } from '../../player/domain/holder';
+import { isSameHolder } from '../../player/domain/holder';
 import type { PlayerData } from '../../player/domain/playerData';
 import { getCertificateStatus, type Certificate, type CertificateStatus } from './certificate';
 
@@ -91,17 +90,4 @@ export function findEarningCruise(
         Number(hasCertificate(first)) - Number(hasCertificate(second)),
     );
   return cruise ?? null;
-}
-
-export function hasCruiseForSailing(
-  cruises: Cruise[],
-  sailing: SailingDetails,
-  holderName: HolderName,
-): boolean {
-  return cruises.some(
-    (cruise) =>
-      cruise.sailDate === sailing.sailDate &&
-      cruise.shipName.toLowerCase() === sailing.ship.toLowerCase() &&
-      isSameHolder(cruise.holderName, holderName),
-  );
 }

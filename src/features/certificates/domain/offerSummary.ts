@@ -1,30 +1,18 @@
 import type { CalendarDate } from '../../../core/dates/calendarDate';
-import type { Bundle } from '../../offers/domain/bundle';
-import { getRewardCabinRank } from '../../sailings/domain/listing';
-import { indexOfferSailings } from '../../sailings/domain/sailingIndex';
-
-export interface OfferSummary {
-  sailingCount: number;
-  /** Null if no remaining sailing books a cabin. */
-  bestCabinType: string | null;
-  twoFareSailingCount: number;
-}
+import type { Bundle, IndexedOffer } from '../../offers/domain/bundle';
+import { hasDeparted } from '../../sailings/domain/listing';
+import { summarizeRewards, type RewardSummary } from '../../sailings/domain/reward';
 
 /** Counts the offer's sailings that have not departed. */
 export function summarizeOffer(
   bundle: Bundle,
-  offerCode: string,
+  offer: IndexedOffer,
   today: CalendarDate,
-): OfferSummary {
-  const rewards = indexOfferSailings(bundle, offerCode, today).flatMap(({ listings }) =>
-    listings.map((listing) => listing.reward),
+): RewardSummary {
+  return summarizeRewards(
+    bundle.sailings
+      .filter((sailing) => !hasDeparted(sailing, today))
+      .map((sailing) => offer.rewardsBySailingId.get(sailing.id))
+      .filter((reward) => reward !== undefined),
   );
-  const [bestReward] = rewards
-    .filter((reward) => reward.coveredGuestCount > 0)
-    .sort((first, second) => getRewardCabinRank(second) - getRewardCabinRank(first));
-  return {
-    sailingCount: rewards.length,
-    bestCabinType: bestReward?.cabinType ?? null,
-    twoFareSailingCount: rewards.filter((reward) => reward.coveredGuestCount >= 2).length,
-  };
 }

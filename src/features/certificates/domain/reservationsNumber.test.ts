@@ -22,6 +22,7 @@ it('has no number without a program or an own number', () => {
 
 it.each([
   ['+1 (800) 555-0100', 'tel:+18005550100'],
+  ['+44 (0)20 7946 0100', 'tel:+442079460100'],
   ['800.555.0100 ext. 12', 'tel:8005550100,12'],
 ])('converts %s to %s', (phone, expectedUrl) => {
   expect(toDialerUrl(phone)).toBe(expectedUrl);

@@ -28,5 +28,10 @@ export function selectReservationsNumber(
 
 /** An extension follows a comma, which makes the dialer pause before it. */
 export function toDialerUrl(phone: string): string {
-  return `tel:${phone.replace(/(?:ext\.?|x)\s*(?=\d)/i, ',').replace(/[^\d+,]/g, '')}`;
+  const digits = phone
+    // In "+44 (0)20", the trunk prefix is dialed only without the country code.
+    .replace(/(\+\d+\s*)\(0\)/, '$1')
+    .replace(/(?:ext\.?|x)\s*(?=\d)/i, ',')
+    .replace(/[^\d+,]/g, '');
+  return `tel:${digits}`;
 }

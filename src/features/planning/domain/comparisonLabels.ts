@@ -1,20 +1,19 @@
 import { formatCount, formatInteger, formatUsd } from '../../../core/format/formatNumber';
-import { formatRewardTerms, formatRewardTitle } from '../../sailings/domain/rewardLabels';
-import type { ListSummary, TierComparison } from './tierComparison';
-import { isReward, type TierOutcome } from './tierOutcome';
+import type { RewardSummary } from '../../sailings/domain/reward';
+import { formatOutcomeTitle, formatRewardTerms } from '../../sailings/domain/rewardLabels';
+import { isReward, type TierOutcome } from '../../sailings/domain/tierOutcome';
+import type { TierComparison } from './tierComparison';
 
 export const NO_TIER_NAME = 'No tier yet';
 
 /** "Balcony · 2 fares · $100 free play", or why there is no reward. */
 export function formatOutcome(outcome: TierOutcome): string {
-  if (isReward(outcome)) {
-    return `${formatRewardTitle(outcome)} · ${formatRewardTerms(outcome)}`;
-  }
-  return outcome === 'notOffered' ? 'Not offered' : 'List not available';
+  const title = formatOutcomeTitle(outcome);
+  return isReward(outcome) ? `${title} · ${formatRewardTerms(outcome)}` : title;
 }
 
 /** "$100", "$50–$100" or "None" */
-function formatFreePlay({ freePlayRange }: ListSummary): string {
+function formatFreePlay({ freePlayRange }: RewardSummary): string {
   if (!freePlayRange || freePlayRange.maxUsd === 0) {
     return 'None';
   }
@@ -29,7 +28,10 @@ export interface SummaryRow {
 }
 
 export function listSummaryRows({ currentSummary, higherSummary }: TierComparison): SummaryRow[] {
-  const buildRow = (label: string, formatValue: (summary: ListSummary) => string): SummaryRow => ({
+  const buildRow = (
+    label: string,
+    formatValue: (summary: RewardSummary) => string,
+  ): SummaryRow => ({
     label,
     currentText: formatValue(currentSummary),
     higherText: formatValue(higherSummary),

@@ -1,7 +1,11 @@
 import { formatDate, formatMonthName } from '../../../core/dates/formatDate';
 import { formatCount } from '../../../core/format/formatNumber';
 import type { Cruise } from '../../cruises/domain/cruise';
-import { formatFareNote } from '../../sailings/domain/rewardLabels';
+import {
+  formatFareCount,
+  formatFareNote,
+  formatOutcomeTitle,
+} from '../../sailings/domain/rewardLabels';
 import type { Goal, GoalResolution, GoalTarget } from './goal';
 import { findTierWithoutGoalCabin, isSailingAfterCruise, type GoalSource } from './goalResolution';
 
@@ -15,13 +19,13 @@ export function formatResolution(
   { tier, reward, hasIncompleteLists }: GoalResolution,
 ): string {
   if (!tier) {
-    return hasIncompleteLists ? 'List not available' : 'Not offered';
+    return formatOutcomeTitle(hasIncompleteLists ? 'unknown' : 'notOffered');
   }
   return [
     tier.name,
     formatCount(tier.minPoints, 'point'),
     reward && reward.cabinType !== formatGoalName(target) && reward.cabinType,
-    reward && formatCount(reward.coveredGuestCount, 'fare'),
+    reward && formatFareCount(reward),
   ]
     .filter(Boolean)
     .join(' · ');

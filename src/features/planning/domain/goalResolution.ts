@@ -9,14 +9,14 @@ import {
 import type { Bundle } from '../../offers/domain/bundle';
 import { getCabinRank } from '../../offers/domain/cabin';
 import { getTierProgress } from '../../offers/domain/tierProgress';
-import type { CabinTarget, Goal, GoalResolution, GoalTarget, GoalTier } from './goal';
+import { isCabinReward } from '../../sailings/domain/reward';
 import {
   getTierOutcome,
-  isCabinReward,
   isReward,
   listTiersAscending,
   type TierOutcome,
-} from './tierOutcome';
+} from '../../sailings/domain/tierOutcome';
+import type { CabinTarget, Goal, GoalResolution, GoalTarget, GoalTier } from './goal';
 
 /** The chart that a cruise uses, with its lists. */
 export interface GoalSource {

@@ -4,7 +4,7 @@ import { useBundle, useChartList, useProgram } from '../../offers/application/us
 import { useStoredBundleCodes } from '../../offers/application/useStoredFiles';
 import type { Bundle } from '../../offers/domain/bundle';
 import type { Resource } from '../../offers/domain/resourceState';
-import { selectChart } from '../domain/tierTable';
+import { selectChart } from '../domain/chartSelection';
 
 export interface ChartBundle {
   /** Known before `bundle` has loaded. */

@@ -1,7 +1,8 @@
 import type { Sailing, SailingDetails } from '../../../core/api/types';
 import type { Certificate } from '../../certificates/domain/certificate';
 import { isListComplete, type Bundle } from '../../offers/domain/bundle';
-import { findListings, getRewardCabinRank, listOffersAtOrBelow, type Listing } from './listing';
+import { findListings, listOffersAtOrBelow, type Listing } from './listing';
+import { getRewardCabinRank } from './reward';
 
 export interface OfferAdvice {
   /** The offer to ask for. */

@@ -1,7 +1,7 @@
 import type { Reward, SailingDetails } from '../../../core/api/types';
 import type { CalendarDate } from '../../../core/dates/calendarDate';
 import type { Bundle, IndexedOffer } from '../../offers/domain/bundle';
-import { getCabinRank } from '../../offers/domain/cabin';
+import { isCabinReward } from './reward';
 
 /** One sailing on one offer's list. */
 export interface Listing {
@@ -12,11 +12,6 @@ export interface Listing {
 
 export function hasDeparted({ sailDate }: SailingDetails, today: CalendarDate): boolean {
   return sailDate < today;
-}
-
-/** Money off books no cabin, whatever cabin its row names, and ranks below every cabin. */
-export function getRewardCabinRank(reward: Reward): number {
-  return reward.coveredGuestCount === 0 ? -1 : getCabinRank(reward.cabinType);
 }
 
 /** The offer and the lower tiers of its chart, from the top down. Empty if `bundle` lacks the offer. */
@@ -41,7 +36,7 @@ export function findListings(offers: IndexedOffer[], sailing: SailingDetails): L
 export function findListingsFromLowestTier(bundle: Bundle, sailing: SailingDetails): Listing[] {
   const listings = findListings(bundle.offers, sailing).reverse();
   return [
-    ...listings.filter(({ reward }) => reward.coveredGuestCount > 0),
-    ...listings.filter(({ reward }) => reward.coveredGuestCount === 0),
+    ...listings.filter(({ reward }) => isCabinReward(reward)),
+    ...listings.filter(({ reward }) => !isCabinReward(reward)),
   ];
 }

@@ -27,7 +27,7 @@ test('lists fares, bonuses and a guarantee cabin in the player’s words', () =>
   const reward = buildReward({ freePlayUsd: 1500, onboardCreditUsd: 50, isGuaranteeCabin: true });
 
   expect(formatRewardTerms(reward)).toBe(
-    '2 fares · $1,500 free play\n$50 onboard credit · Cabin assigned later',
+    '2 fares · $1,500 free play · $50 onboard credit · Cabin assigned later',
   );
 });
 

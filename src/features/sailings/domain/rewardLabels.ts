@@ -1,5 +1,7 @@
 import type { Reward } from '../../../core/api/types';
 import { formatCount, formatUsd } from '../../../core/format/formatNumber';
+import { isCabinReward } from './reward';
+import { isReward, type TierOutcome } from './tierOutcome';
 
 export const GUARANTEE_CABIN_TEXT = 'Cabin assigned later';
 export const BONUS_CONDITION_TEXT = 'Bonuses need a booking or deposit made onboard.';
@@ -14,12 +16,25 @@ function formatDiscount({ offerTypeText }: Reward): string {
 
 /** "Balcony", or "$250 off" for a reward that books no cabin. */
 export function formatRewardTitle(reward: Reward): string {
-  return reward.coveredGuestCount === 0 ? formatDiscount(reward) : reward.cabinType;
+  return isCabinReward(reward) ? reward.cabinType : formatDiscount(reward);
+}
+
+/** The reward's title, or why there is no reward. */
+export function formatOutcomeTitle(outcome: TierOutcome): string {
+  if (isReward(outcome)) {
+    return formatRewardTitle(outcome);
+  }
+  return outcome === 'notOffered' ? 'Not offered' : 'List not available';
+}
+
+/** "1 fare" or "No fare" */
+export function formatFareCount({ coveredGuestCount }: Pick<Reward, 'coveredGuestCount'>): string {
+  return coveredGuestCount === 0 ? 'No fare' : formatCount(coveredGuestCount, 'fare');
 }
 
 /** "Covers 1 fare" */
-export function formatCoveredFares({ coveredGuestCount }: Reward): string {
-  return `Covers ${coveredGuestCount === 0 ? 'no fare' : formatCount(coveredGuestCount, 'fare')}`;
+export function formatCoveredFares(reward: Pick<Reward, 'coveredGuestCount'>): string {
+  return `Covers ${formatFareCount(reward).toLowerCase()}`;
 }
 
 /** "Balcony · Covers 1 fare" */
@@ -38,15 +53,14 @@ export function listBonusTexts({
   ];
 }
 
-/** "2 fares · $100 free play", with any further terms on a second line so that none wraps. */
+/** "2 fares · $100 free play · Cabin assigned later" */
 export function formatRewardTerms(reward: Reward): string {
-  const hasFare = reward.coveredGuestCount > 0;
-  const terms = [
-    hasFare ? formatCount(reward.coveredGuestCount, 'fare') : 'No fare covered',
+  const hasFare = isCabinReward(reward);
+  return [
+    hasFare ? formatFareCount(reward) : 'No fare covered',
     ...listBonusTexts(reward),
     ...(hasFare && reward.isGuaranteeCabin ? [GUARANTEE_CABIN_TEXT] : []),
-  ];
-  return [terms.slice(0, 2).join(' · '), terms.slice(2).join(' · ')].filter(Boolean).join('\n');
+  ].join(' · ');
 }
 
 function formatCoveredGuests(coveredGuestCount: number, guestCount: number | null): string {

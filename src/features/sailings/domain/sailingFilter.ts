@@ -1,7 +1,8 @@
 import type { Reward } from '../../../core/api/types';
 import { getCabinRank } from '../../offers/domain/cabin';
 import type { Listing } from './listing';
-import { EXACT_FACETS, normalizeSearchText, type IndexEntry } from './sailingIndex';
+import { isCabinReward, isTwoFareReward } from './reward';
+import { EXACT_FACETS, splitSearchWords, type IndexEntry } from './sailingIndex';
 
 /** In the order of their chips. */
 export const FACETS = [
@@ -63,35 +64,31 @@ export function toggleFacetValue(
   };
 }
 
-function selectEntries(entries: IndexEntry[], filters: SailingFilters): IndexEntry[] {
-  let selectedEntries = entries;
-  for (const facet of EXACT_FACETS.filter((name) => filters[name].length > 0)) {
-    const selectedValues = new Set(filters[facet]);
-    selectedEntries = selectedEntries.filter((entry) => selectedValues.has(entry[facet]));
-  }
-  if (filters.guests.length > 0) {
-    const guestCount = Math.min(...filters.guests.map(Number));
-    selectedEntries = selectedEntries.filter((entry) => entry.maxGuests >= guestCount);
-  }
-  for (const word of normalizeSearchText(filters.searchText).match(/\S+/g) ?? []) {
-    selectedEntries = selectedEntries.filter((entry) => entry.searchText.includes(word));
-  }
-  return selectedEntries;
+/** Tests everything but the cabin and the fares, which belong to a listing. */
+function createEntryMatcher(filters: SailingFilters): (entry: IndexEntry) => boolean {
+  const activeFacets = EXACT_FACETS.filter((facet) => filters[facet].length > 0);
+  const guestCount = filters.guests.length > 0 ? Math.min(...filters.guests.map(Number)) : 0;
+  const words = splitSearchWords(filters.searchText);
+  return (entry) =>
+    entry.maxGuests >= guestCount &&
+    activeFacets.every((facet) => filters[facet].includes(entry[facet])) &&
+    words.every((word) => entry.searchText.includes(word));
 }
 
 function isRewardMatch(reward: Reward, { cabin, coversTwoFares }: SailingFilters): boolean {
   return (
-    (!coversTwoFares || reward.coveredGuestCount >= 2) &&
-    (cabin.length === 0 || (reward.coveredGuestCount > 0 && cabin.includes(reward.cabinType)))
+    (!coversTwoFares || isTwoFareReward(reward)) &&
+    (cabin.length === 0 || (isCabinReward(reward) && cabin.includes(reward.cabinType)))
   );
 }
 
 /** One listing for each matching sailing, in the order of `entries`. */
 export function filterSailings(entries: IndexEntry[], filters: SailingFilters): Listing[] {
-  const isMatch = ({ reward }: Listing): boolean => isRewardMatch(reward, filters);
+  const isEntryMatch = createEntryMatcher(filters);
+  const isListingMatch = ({ reward }: Listing): boolean => isRewardMatch(reward, filters);
   const listings: Listing[] = [];
-  for (const entry of selectEntries(entries, filters)) {
-    const listing = entry.listings.find(isMatch);
+  for (const entry of entries) {
+    const listing = isEntryMatch(entry) && entry.listings.find(isListingMatch);
     if (listing) {
       listings.push(listing);
     }
@@ -102,7 +99,7 @@ export function filterSailings(entries: IndexEntry[], filters: SailingFilters): 
 function listMatchingValues(entry: IndexEntry, filters: SailingFilters, facet: Facet): string[] {
   if (facet === 'cabin') {
     const cabinTypes = entry.listings
-      .filter(({ reward }) => reward.coveredGuestCount > 0 && isRewardMatch(reward, filters))
+      .filter(({ reward }) => isCabinReward(reward) && isRewardMatch(reward, filters))
       .map(({ reward }) => reward.cabinType);
     return [...new Set(cabinTypes)];
   }
@@ -133,7 +130,7 @@ export function listFacetOptions(
 ): FacetOption[] {
   const otherFilters = { ...filters, [facet]: [] };
   const countsByValue = new Map(filters[facet].map((value) => [value, 0]));
-  for (const entry of selectEntries(entries, otherFilters)) {
+  for (const entry of entries.filter(createEntryMatcher(otherFilters))) {
     for (const value of listMatchingValues(entry, otherFilters, facet)) {
       countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
     }

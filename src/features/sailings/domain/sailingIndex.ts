@@ -21,7 +21,7 @@ export interface IndexEntry extends Record<(typeof EXACT_FACETS)[number], string
 }
 
 /** Removes letter case, accents and punctuation, so that "st johns" finds "St. John’s". */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’.]/g, '')
@@ -29,19 +29,8 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-function buildEntry(sailing: SailingDetails, listings: Listing[]): IndexEntry {
-  const { region, ship, shipClass, departurePort, itinerary, maxGuests } = sailing;
-  return {
-    region,
-    ship,
-    month: toCalendarMonth(sailing.sailDate),
-    nights: String(sailing.nights),
-    port: departurePort,
-    shipClass,
-    maxGuests,
-    searchText: normalizeSearchText(`${ship} ${departurePort} ${itinerary} ${region}`),
-    listings,
-  };
+export function splitSearchWords(text: string): string[] {
+  return normalizeSearchText(text).match(/\S+/g) ?? [];
 }
 
 function buildIndex(
@@ -49,10 +38,31 @@ function buildIndex(
   today: CalendarDate,
   selectListings: (sailing: SailingDetails) => Listing[],
 ): IndexEntry[] {
-  return bundle.sailings.flatMap((sailing) => {
+  // A ship repeats its routes, so most sailings share a text that is already normalized.
+  const searchTextsByRoute = new Map<string, string>();
+  const entries: IndexEntry[] = [];
+  for (const sailing of bundle.sailings) {
     const listings = hasDeparted(sailing, today) ? [] : selectListings(sailing);
-    return listings.length > 0 ? buildEntry(sailing, listings) : [];
-  });
+    if (listings.length === 0) {
+      continue;
+    }
+    const { region, ship, shipClass, departurePort, itinerary, maxGuests } = sailing;
+    const route = `${ship} ${departurePort} ${itinerary} ${region}`;
+    const searchText = searchTextsByRoute.get(route) ?? normalizeSearchText(route);
+    searchTextsByRoute.set(route, searchText);
+    entries.push({
+      region,
+      ship,
+      month: toCalendarMonth(sailing.sailDate),
+      nights: String(sailing.nights),
+      port: departurePort,
+      shipClass,
+      maxGuests,
+      searchText,
+      listings,
+    });
+  }
+  return entries;
 }
 
 /** The sailings of one offer that have not departed, by date, each with the offer to ask for. */

@@ -1,4 +1,5 @@
-import { getRewardCabinRank, type Listing } from './listing';
+import type { Listing } from './listing';
+import { getRewardCabinRank } from './reward';
 
 export type SortOrder = 'date' | 'shortest' | 'longest' | 'cabin';
 

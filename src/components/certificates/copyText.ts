@@ -11,7 +11,3 @@ export async function copyText(text: string): Promise<void> {
     showToast({ kind: 'error', message: `Couldn’t copy ${text}` });
   }
 }
-
-export function useCopyOfferCode(): (code: string) => void {
-  return copyText;
-}

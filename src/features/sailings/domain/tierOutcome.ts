@@ -22,11 +22,6 @@ export function isReward(outcome: TierOutcome): outcome is Reward {
   return typeof outcome === 'object';
 }
 
-/** False for money off, which names a cabin but pays for none. */
-export function isCabinReward(reward: Reward): boolean {
-  return reward.coveredGuestCount > 0;
-}
-
 export function listTiersAscending(bundle: Bundle): Tier[] {
   return [...(bundle.chart?.tiers ?? [])].sort((first, second) => first.rank - second.rank);
 }
