@@ -197,7 +197,6 @@ for (const [stateName, [chartCode, expectedText]] of Object.entries(SCANNED_CHAR
   defineScreenState(`tier-chart-scanned-${stateName}`, async (page) => {
     await openCruise(page, 'onboard');
     await press(page, 'Scan Desk QR');
-    await press(page, 'Type the code instead');
     await page.getByRole('textbox', { name: 'Offer code' }).fill(chartCode);
     await press(page, 'Find offer');
     await getVisibleText(page, expectedText).waitFor();

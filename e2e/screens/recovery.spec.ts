@@ -28,13 +28,11 @@ defineScreenState('recovery-read-failed', async (page) => {
 });
 
 defineScreenState('recovery-render-error', async (page) => {
-  await openApp(page, 'onboard');
-  await getVisibleText(page, '240 points to Tier 05').waitFor();
-  await page.evaluate(() => {
+  await page.addInitScript(() => {
     // React logs the error that the boundary catches.
     console.error = () => {};
     Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: undefined });
   });
-  await press(page, 'Log Tonight');
+  await openApp(page, 'onboard');
   await getVisibleText(page, 'Something went wrong').waitFor();
 });

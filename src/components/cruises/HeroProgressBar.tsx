@@ -20,11 +20,16 @@ export function HeroProgressBar({
     <>
       <ProgressBar isOnDark label={text} fraction={fraction} />
       <Row isSpaceBetween>
-        <AppText variant="captionBold" color="onDark">
+        <AppText variant="captionBold" color="onDark" maxFontSizeMultiplier={1.5}>
           {text}
         </AppText>
         {thresholdText !== null && (
-          <AppText variant="captionBold" color="onDarkSecondary" style={styles.threshold}>
+          <AppText
+            variant="captionBold"
+            color="onDarkSecondary"
+            maxFontSizeMultiplier={1.5}
+            style={styles.threshold}
+          >
             {thresholdText}
           </AppText>
         )}

@@ -20,7 +20,7 @@ import { Button } from '../inputs/Button';
 import { Chip } from '../inputs/Chip';
 import { IconButton } from '../inputs/IconButton';
 import { Row } from '../layout/Row';
-import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
+import { useIsLargeText, useIsNarrowWindow } from '../layout/useWindowSizeClass';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { Keypad } from './Keypad';
 import { LogEffectSummary } from './LogEffectSummary';
@@ -36,6 +36,7 @@ interface LogNightSheetProps {
 export function LogNightSheet({ cruise, initialDate, onClose }: LogNightSheetProps): ReactNode {
   const now = useNow();
   const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const holderLabel = useHolderLabel(cruise.holderName);
   const cruiseLogs = useCruiseLogs(cruise.id);
   const { chart, isPreview } = useCruiseChart(cruise);
@@ -81,7 +82,7 @@ export function LogNightSheet({ cruise, initialDate, onClose }: LogNightSheetPro
       onClose={onClose}
       headerAction={
         <Chip
-          icon="calendar-outline"
+          icon={isLargeText ? undefined : 'calendar-outline'}
           trailingIcon="chevron-down"
           label={isNarrowWindow ? nightName : `${nightName} · ${formatShortDate(date)}`}
           accessibilityLabel={`Date: ${nightName}, ${formatWeekdayDate(date)}`}
@@ -117,7 +118,7 @@ export function LogNightSheet({ cruise, initialDate, onClose }: LogNightSheetPro
         />
       )}
       <View style={styles.display}>
-        <AppText variant="caption" color="textSecondary" isCentered>
+        <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>
           {[holderLabel, 'Total points shown on the machine'].filter(Boolean).join(' · ')}
         </AppText>
         <AppText

@@ -41,7 +41,7 @@ export function PointsChart({ nights, series, thresholds }: PointsChartProps): R
 
   return (
     <Card>
-      <Row isSpaceBetween>
+      <Row isSpaceBetween isWrapping>
         <AppText role="heading" variant="rowTitle">
           Points by night
         </AppText>

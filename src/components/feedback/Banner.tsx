@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
 import { TextButton } from '../inputs/TextButton';
+import { useIsLargeText } from '../layout/useWindowSizeClass';
 
 interface BannerProps {
   icon: IconName;
@@ -18,6 +19,8 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, tone = 'warning', action }: BannerProps): ReactNode {
   const { fill, content } = TONE_COLORS[tone];
+  const isLargeText = useIsLargeText();
+  const button = action && <TextButton {...action} color={content} />;
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: useTheme().colors[fill] }]}>
       <Icon name={icon} size={18} color={content} />
@@ -30,8 +33,9 @@ export function Banner({ icon, title, message, tone = 'warning', action }: Banne
             {message}
           </AppText>
         ) : null}
+        {isLargeText && <View style={styles.buttonRow}>{button}</View>}
       </View>
-      {action && <TextButton {...action} color={content} />}
+      {!isLargeText && button}
     </View>
   );
 }
@@ -45,5 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.tile,
   },
+  buttonRow: { alignItems: 'flex-end' },
   texts: { flex: 1, paddingVertical: spacing.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -52,10 +53,13 @@ const TOAST_CONFIG: ToastConfig = {
   app: ({ props, isVisible }) => isVisible && <ToastCard {...props} />,
 };
 
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost(): ReactNode {
   // Below the header, so that a toast never covers the back button.
   const topOffset = useSafeAreaInsets().top + sizes.touchTarget + spacing.screen;
-  return <Toast config={TOAST_CONFIG} topOffset={topOffset} />;
+  const animationConfig = useReducedMotion() ? INSTANT_ANIMATION : undefined;
+  return <Toast config={TOAST_CONFIG} topOffset={topOffset} animationConfig={animationConfig} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -6,6 +6,7 @@ import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
+import { useIsLargeText } from './useWindowSizeClass';
 
 interface ListRowProps extends Pick<
   PressableProps,
@@ -32,6 +33,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const rowStyle = [styles.row, isHighlighted && styles.highlighted];
   const defaultTrailing = onPress && (
     <Icon name="chevron-forward" size={18} color="textSecondary" />
@@ -40,17 +42,23 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="rowTitle" color={titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={[styles.body, isLargeText && styles.wrappingBody]}>
+        <View style={[styles.texts, isLargeText && styles.wideTexts]}>
+          <AppText variant="rowTitle" color={titleColor}>
+            {title}
           </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailingContent ? (
+          <View style={[styles.trailing, !isLargeText && styles.limitedTrailing]}>
+            {trailingContent}
+          </View>
         ) : null}
       </View>
-      {trailingContent ? <View style={styles.trailing}>{trailingContent}</View> : null}
     </>
   );
 
@@ -80,13 +88,18 @@ const useStyles = createThemedStyles((colors) => ({
   },
   highlighted: { backgroundColor: colors.accentTint },
   pressed: { backgroundColor: colors.fill },
-  texts: { flex: 1, gap: 1 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.lg },
+  // An icon or a switch still fits beside `wideTexts`. Anything wider wraps below it.
+  wrappingBody: { flexWrap: 'wrap', rowGap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
+  wideTexts: { flexBasis: '66%' },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.sm,
     flexWrap: 'wrap',
-    maxWidth: '54%',
+    maxWidth: '100%',
   },
+  limitedTrailing: { maxWidth: '64%' },
 }));

@@ -6,6 +6,12 @@ export function useIsNarrowWindow(): boolean {
   return width / Math.max(1, fontScale) < 350;
 }
 
+/** True if large text leaves no room for a label beside a sentence. */
+export function useIsLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 270;
+}
+
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < 700;
 }

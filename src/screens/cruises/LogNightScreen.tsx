@@ -65,7 +65,7 @@ export function LogNightScreen({ route, navigation }: StackScreenProps<'LogNight
             key={currentCruise.id}
             leading={<Tile icon="person" />}
             title={formatHolderName(currentCruise.holderName)}
-            subtitle={`${currentCruise.shipName} · ${formatCruiseDates(currentCruise)}`}
+            subtitle={`${currentCruise.shipName}\n${formatCruiseDates(currentCruise)}`}
             onPress={() => navigation.setParams({ cruiseId: currentCruise.id })}
           />
         ))}
