@@ -28,11 +28,14 @@ defineScreenState('recovery-read-failed', async (page) => {
 });
 
 defineScreenState('recovery-render-error', async (page) => {
-  await page.addInitScript(() => {
+  await openApp(page, 'onboard');
+  await getVisibleText(page, '240 points to Tier 05').waitFor();
+  await page.evaluate(() => {
     // React logs the error that the boundary catches.
     console.error = () => {};
     Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: undefined });
+    // A return to the foreground renders the screen again.
+    document.dispatchEvent(new Event('visibilitychange'));
   });
-  await openApp(page, 'onboard');
   await getVisibleText(page, 'Something went wrong').waitFor();
 });
