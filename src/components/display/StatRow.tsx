@@ -12,10 +12,10 @@ export function StatRow({ stats }: { stats: { value: string; label: string }[] }
     <Card style={styles.card}>
       {stats.map(({ value, label }, index) => (
         <View key={label} accessible style={[styles.stat, index > 0 && styles.divided]}>
-          <AppText variant="rowTitle" isCentered>
+          <AppText variant="rowTitle" isCentered maxFontSizeMultiplier={1.3}>
             {value}
           </AppText>
-          <AppText variant="caption" color="textSecondary" isCentered>
+          <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
         </View>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { useTheme } from '../../theme/ThemeProvider';
 import { ListRow } from '../layout/ListRow';
+import { AppSwitch } from './AppSwitch';
 
 interface SwitchRowProps {
   title: string;
@@ -13,7 +13,6 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
   // The whole row is a touch target, while screen readers find only the switch.
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
@@ -21,14 +20,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
         {...rowProps}
         trailing={
           <View>
-            <Switch
-              // The native switch ignores `aria-label`.
-              accessibilityLabel={rowProps.title}
-              value={value}
-              onValueChange={onChange}
-              trackColor={{ false: colors.controlBorder, true: colors.accent }}
-              thumbColor={colors.onDark}
-            />
+            <AppSwitch label={rowProps.title} value={value} onChange={onChange} />
           </View>
         }
       />
