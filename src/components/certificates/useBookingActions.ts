@@ -21,7 +21,7 @@ import { showToast } from '../feedback/Toast';
 
 const DEFAULT_GUEST_COUNT = 2;
 
-export interface BookingActions {
+interface BookingActions {
   /** Marks the certificate booked, then offers to add `sailing` as a cruise. */
   recordBooking: (sailing: SailingDetails | null) => Promise<void>;
   revertBooking: () => Promise<void>;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../display/AppText';
+import { AppSwitch } from '../inputs/AppSwitch';
 
 interface LowerTierSwitchProps {
   value: boolean;
@@ -12,7 +12,6 @@ interface LowerTierSwitchProps {
 
 /** Narrow enough to share a line with the fare note. */
 export function LowerTierSwitch({ value, onChange }: LowerTierSwitchProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <Pressable
       accessible={false}
@@ -23,13 +22,7 @@ export function LowerTierSwitch({ value, onChange }: LowerTierSwitchProps): Reac
       <AppText variant="label" style={styles.label}>
         {'Include\nlower tiers'}
       </AppText>
-      <Switch
-        accessibilityLabel="Include lower tiers"
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ false: colors.controlBorder, true: colors.accent }}
-        thumbColor={colors.onDark}
-      />
+      <AppSwitch label="Include lower tiers" value={value} onChange={onChange} />
     </Pressable>
   );
 }

@@ -6,7 +6,7 @@ import { useOnForeground } from '../../../core/react/useOnForeground';
 /** The system can still ask after `notAllowed`. Only its settings can change `blocked`. */
 export type CameraProblem = 'notAllowed' | 'blocked' | 'unavailable';
 
-export interface CameraAccess {
+interface CameraAccess {
   status: 'asking' | 'allowed' | CameraProblem;
   retry: () => void;
   reportCameraError: () => void;

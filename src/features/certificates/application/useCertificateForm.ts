@@ -37,7 +37,7 @@ export interface CertificateForm {
   validate: () => CertificateDraft | null;
 }
 
-export type CertificateFormSource =
+type CertificateFormSource =
   { certificate: Certificate } | { offerCode: string; cruise: Cruise | null };
 
 function getInitialValues(source: CertificateFormSource): FormValues {

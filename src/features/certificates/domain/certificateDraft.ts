@@ -18,7 +18,7 @@ export interface CertificateDraft extends Deadline {
   holderName: HolderName;
 }
 
-export type CodeParseResult = { code: string; error: null } | { code: null; error: string };
+type CodeParseResult = { code: string; error: null } | { code: null; error: string };
 
 /** A chart's code is refused, because a certificate is for one tier. */
 export function parseCertificateCode(text: string): CodeParseResult {

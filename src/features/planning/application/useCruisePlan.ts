@@ -7,7 +7,7 @@ import { getPoints } from '../../cruises/domain/points';
 import type { GoalResolution } from '../domain/goal';
 import { resolveGoal, type GoalSource } from '../domain/goalResolution';
 
-export interface CruisePlan {
+interface CruisePlan {
   cruiseChart: CruiseChart;
   /** Null while the cruise's chart is not on the phone. */
   source: GoalSource | null;

@@ -6,15 +6,15 @@ import { isSameHolder, type HolderName } from '../../player/domain/holder';
 import type { PlayerData } from '../../player/domain/playerData';
 import { findStatusAdjustment } from './statusAdjustment';
 
-export type StatusData = Pick<PlayerData, 'cruises' | 'nightLogs' | 'statusAdjustments'>;
+type StatusData = Pick<PlayerData, 'cruises' | 'nightLogs' | 'statusAdjustments'>;
 
-export interface ProgramYear {
+interface ProgramYear {
   startYear: number;
   startDate: CalendarDate;
   endDate: CalendarDate;
 }
 
-export interface CruiseContribution {
+interface CruiseContribution {
   cruise: Cruise;
   points: number;
   /** True if the cruise also earned points in another program year. */
@@ -45,7 +45,7 @@ export interface AnnualStatus {
   fraction: number;
 }
 
-/** Stands in if the program lists no level at 0 points. */
+/** The fallback if the program lists no level at 0 points. */
 const ENTRY_LEVEL: StatusLevel = { name: 'Member', minPoints: 0 };
 
 function getProgramYear(startYear: number, program: Program): ProgramYear {

@@ -21,7 +21,7 @@ function formatFreePlay({ freePlayRange }: RewardSummary): string {
   return minUsd === maxUsd ? formatUsd(maxUsd) : `${formatUsd(minUsd)}–${formatUsd(maxUsd)}`;
 }
 
-export interface SummaryRow {
+interface SummaryRow {
   label: string;
   currentText: string;
   higherText: string;

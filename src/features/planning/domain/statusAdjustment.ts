@@ -18,7 +18,7 @@ export const statusAdjustmentSchema = z.object({
   points: adjustmentPointsSchema,
 });
 
-export type StatusAdjustment = z.infer<typeof statusAdjustmentSchema>;
+type StatusAdjustment = z.infer<typeof statusAdjustmentSchema>;
 
 /** Empty text is 0. Returns null unless `text` is a whole number up to `MAX_ADJUSTMENT_POINTS`. */
 export function parseAdjustmentPoints(text: string): number | null {

@@ -28,7 +28,7 @@ export interface TierPair {
 export type SailingEffect =
   'added' | 'upgraded' | 'downgraded' | 'dropped' | 'kept' | 'notOffered' | 'unknown';
 
-export interface SailingComparison {
+interface SailingComparison {
   sailing: SailingDetails;
   currentOutcome: TierOutcome;
   higherOutcome: TierOutcome;

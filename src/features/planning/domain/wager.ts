@@ -1,7 +1,7 @@
 import type { Program } from '../../../core/api/types';
 import { formatCount, formatUsd } from '../../../core/format/formatNumber';
 
-export interface Wager {
+interface Wager {
   slotsUsd: number;
   videoPokerUsd: number;
 }

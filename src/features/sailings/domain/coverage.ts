@@ -4,7 +4,7 @@ import { isListComplete, type Bundle } from '../../offers/domain/bundle';
 import { findListings, listOffersAtOrBelow, type Listing } from './listing';
 import { getRewardCabinRank } from './reward';
 
-export interface OfferAdvice {
+interface OfferAdvice {
   /** The offer to ask for. */
   listing: Listing;
   /** True if only a lower tier lists the sailing, which reservations must confirm. */

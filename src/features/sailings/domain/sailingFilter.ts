@@ -37,7 +37,7 @@ export const EMPTY_FILTERS: SailingFilters = {
   searchText: '',
 };
 
-export interface FacetOption {
+interface FacetOption {
   value: string;
   sailingCount: number;
 }
