@@ -1,8 +1,7 @@
-const { readdirSync } = require('node:fs');
-const path = require('node:path');
-
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 
 const FEATURE_NAMES = readdirSync(path.join(__dirname, 'src/features'));
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', 'test/**', 'e2e/**'];

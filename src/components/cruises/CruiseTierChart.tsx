@@ -1,24 +1,24 @@
 import { useState, type ReactNode } from 'react';
 
+import { useToday } from '../../core/dates/CurrentTimeProvider';
 import { formatMonthName } from '../../core/dates/formatDate';
 import { useChooseCruiseChart } from '../../features/cruises/application/useChooseCruiseChart';
 import { useCruiseLogs } from '../../features/cruises/application/useCruise';
 import { useCruiseChart } from '../../features/cruises/application/useCruiseChart';
 import type { Cruise } from '../../features/cruises/domain/cruise';
+import { getCruiseStatus } from '../../features/cruises/domain/cruiseDates';
 import { getPoints } from '../../features/cruises/domain/points';
 import { useChartList } from '../../features/offers/application/useCatalogResources';
 import { formatPreviewNotice } from '../../features/offers/domain/chartLabels';
+import { useGoalTier } from '../../features/planning/application/useGoalTier';
 import { Banner } from '../feedback/Banner';
 import { EmptyState } from '../feedback/EmptyState';
 import { Button } from '../inputs/Button';
 import { Chip } from '../inputs/Chip';
 import { Row } from '../layout/Row';
 import { ChartPickerSheet } from '../offers/ChartPickerSheet';
-import { TierChartLayout } from './TierChartLayout';
-import { useToday } from '../../core/dates/CurrentTimeProvider';
-import { getCruiseStatus } from '../../features/cruises/domain/cruiseDates';
-import { useGoalTier } from '../../features/planning/application/useGoalTier';
 import { GoalSheet } from '../planning/GoalSheet';
+import { TierChartLayout } from './TierChartLayout';
 
 const AUTOMATIC_OPTION = { title: 'Automatic', subtitle: 'By your sail date and number of nights' };
 

@@ -16,10 +16,10 @@ import { Pill } from '../display/Pill';
 import { Button } from '../inputs/Button';
 import { ScalePressable } from '../inputs/ScalePressable';
 import { Row } from '../layout/Row';
+import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 import { HeroPoints } from './HeroPoints';
 import { HeroProgress } from './HeroProgress';
 import { SunsetCard } from './SunsetCard';
-import { useIsNarrowWindow } from '../layout/useWindowSizeClass';
 
 export function CurrentCruiseHero({
   cruise,

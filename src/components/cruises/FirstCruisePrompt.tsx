@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { ShipAndSun, Stars } from '../art/SunsetArt';
 import { EmptyState } from '../feedback/EmptyState';
 import { Button } from '../inputs/Button';
-import { SunsetCard } from './SunsetCard';
 import { useIsShortWindow } from '../layout/useWindowSizeClass';
+import { SunsetCard } from './SunsetCard';
 
 export function FirstCruisePrompt(): ReactNode {
   const navigation = useNavigation();

@@ -7,9 +7,12 @@ import { MissingCruiseState } from '../../components/cruises/MissingCruiseState'
 import { NightLogList } from '../../components/cruises/NightLogList';
 import { PointsChart, type Threshold } from '../../components/cruises/PointsChart';
 import { IconButton } from '../../components/inputs/IconButton';
+import { ListCard } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/navigation/StackHeader';
 import { SavedCopyBanner } from '../../components/offers/SavedCopyBanner';
+import { GoalCard } from '../../components/planning/GoalCard';
+import { NextTierRow } from '../../components/planning/NextTierRow';
 import { useNow, useToday } from '../../core/dates/CurrentTimeProvider';
 import { useCruise, useCruiseLogs } from '../../features/cruises/application/useCruise';
 import { useCruiseChart } from '../../features/cruises/application/useCruiseChart';
@@ -20,12 +23,9 @@ import { formatCruiseDates, formatCruiseTiming } from '../../features/cruises/do
 import { getPoints } from '../../features/cruises/domain/points';
 import { buildPointsSeries } from '../../features/cruises/domain/pointsSeries';
 import { getTierProgress } from '../../features/offers/domain/tierProgress';
+import { useGoalTier } from '../../features/planning/application/useGoalTier';
 import { useHolderLabel } from '../../features/player/application/useHolderNames';
 import type { StackScreenProps } from '../../navigation/routes';
-import { ListCard } from '../../components/layout/Card';
-import { GoalCard } from '../../components/planning/GoalCard';
-import { NextTierRow } from '../../components/planning/NextTierRow';
-import { useGoalTier } from '../../features/planning/application/useGoalTier';
 
 const EMPTY_LOG_MESSAGES = {
   upcoming: 'Once you sail, log the total that the machine shows each night.',

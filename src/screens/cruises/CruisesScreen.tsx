@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { CertificateSection } from '../../components/certificates/CertificateSection';
 import { CruiseList } from '../../components/cruises/CruiseList';
 import { FirstCruisePrompt } from '../../components/cruises/FirstCruisePrompt';
 import { FloatingActionButton } from '../../components/inputs/FloatingActionButton';
 import { IconButton } from '../../components/inputs/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/navigation/TabHeader';
+import { AnnualStatusSection } from '../../components/planning/AnnualStatusSection';
 import { NotAffiliatedNotice } from '../../components/settings/NotAffiliatedNotice';
 import { usePlayerData } from '../../features/player/application/PlayerProvider';
-import { CertificateSection } from '../../components/certificates/CertificateSection';
-import { AnnualStatusSection } from '../../components/planning/AnnualStatusSection';
 
 export function CruisesScreen(): ReactNode {
   const navigation = useNavigation();

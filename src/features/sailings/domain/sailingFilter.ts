@@ -2,7 +2,7 @@ import type { Reward } from '../../../core/api/types';
 import { getCabinRank } from '../../offers/domain/cabin';
 import type { Listing } from './listing';
 import { isCabinReward, isTwoFareReward } from './reward';
-import { EXACT_FACETS, splitSearchWords, type IndexEntry } from './sailingIndex';
+import { splitSearchWords, type IndexEntry } from './sailingIndex';
 
 /** In the order of their chips. */
 export const FACETS = [
@@ -64,14 +64,24 @@ export function toggleFacetValue(
   };
 }
 
+function isValueMatch(selectedValues: string[], value: string): boolean {
+  return selectedValues.length === 0 || selectedValues.includes(value);
+}
+
 /** Tests everything but the cabin and the fares, which belong to a listing. */
 function createEntryMatcher(filters: SailingFilters): (entry: IndexEntry) => boolean {
-  const activeFacets = EXACT_FACETS.filter((facet) => filters[facet].length > 0);
+  // Each facet is read by its own name: a computed property access is slower in this loop.
+  const { region, ship, month, nights, port, shipClass } = filters;
   const guestCount = filters.guests.length > 0 ? Math.min(...filters.guests.map(Number)) : 0;
   const words = splitSearchWords(filters.searchText);
   return (entry) =>
     entry.maxGuests >= guestCount &&
-    activeFacets.every((facet) => filters[facet].includes(entry[facet])) &&
+    isValueMatch(region, entry.region) &&
+    isValueMatch(ship, entry.ship) &&
+    isValueMatch(month, entry.month) &&
+    isValueMatch(nights, entry.nights) &&
+    isValueMatch(port, entry.port) &&
+    isValueMatch(shipClass, entry.shipClass) &&
     words.every((word) => entry.searchText.includes(word));
 }
 

@@ -10,10 +10,10 @@ import {
 } from './listing';
 
 /** The facets that a sailing matches with exactly one value. */
-export const EXACT_FACETS = ['region', 'ship', 'month', 'nights', 'port', 'shipClass'] as const;
+type ExactFacet = 'region' | 'ship' | 'month' | 'nights' | 'port' | 'shipClass';
 
 /** A sailing with everything that a filter reads, computed once. */
-export interface IndexEntry extends Record<(typeof EXACT_FACETS)[number], string> {
+export interface IndexEntry extends Record<ExactFacet, string> {
   maxGuests: number;
   searchText: string;
   /** A result shows the first of these that passes the cabin and fare filters. */
