@@ -1,7 +1,7 @@
 // The subject of a scene fits a 100 × 100 square, with the waterline at y = 75. Terrain continues
 // from x = -200 to 300, which only the banner shows.
 
-export interface SceneLayer {
+interface SceneLayer {
   d: string;
   fill: string;
   stroke?: string;

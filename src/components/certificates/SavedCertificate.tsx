@@ -23,7 +23,8 @@ import { ListCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 import { Screen } from '../layout/Screen';
 import { StackHeader } from '../navigation/StackHeader';
-import { CertificateReminderStatus } from '../reminders/CertificateReminderStatus';
+import { DeadlineReminderWarning } from '../reminders/DeadlineReminderWarning';
+import { NextReminderNote } from '../reminders/NextReminderNote';
 import { BookedSailingCard } from './BookedSailingCard';
 import { CallReservationsButton } from './CallReservationsButton';
 import { CertificateCard } from './CertificateCard';
@@ -45,6 +46,7 @@ export function SavedCertificate({ certificate }: { certificate: Certificate }):
       footer={<CallReservationsButton variant={status === 'active' ? 'primary' : 'secondary'} />}
     >
       <CertificateCard {...certificate} deadline={certificate} />
+      {status === 'active' && <DeadlineReminderWarning />}
       {status !== 'booked' && isBookByEstimated && (
         <EstimatedDeadlineCard certificate={certificate} />
       )}
@@ -69,7 +71,7 @@ export function SavedCertificate({ certificate }: { certificate: Certificate }):
         <OfferPdfRow offer={lookup.offer} />
         <BookingRow certificate={certificate} isExpired={status === 'expired'} />
       </ListCard>
-      <CertificateReminderStatus certificate={certificate} />
+      <NextReminderNote certificateId={id} />
       <ReservationsNote />
       <DeleteCertificateButton certificate={certificate} />
     </Screen>

@@ -119,6 +119,8 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: 360,
     maxHeight: '90%',
     backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
     borderRadius: radii.sheet,
     boxShadow: shadows.floating,
   },

@@ -138,6 +138,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { gap: 2, paddingLeft: spacing.screen, paddingRight: spacing.xs, paddingVertical: 4 },
   title: { flexGrow: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: 2 },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
 }));

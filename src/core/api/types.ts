@@ -8,7 +8,6 @@ export type OfferBundle = Schemas['OfferBundle'];
 export type OfferChart = Schemas['OfferChart'];
 export type OfferChartSummary = Schemas['OfferChartSummary'];
 export type Program = Schemas['Program'];
-export type ReservationsNumber = Schemas['ReservationsNumber'];
 export type Reward = Schemas['Reward'];
 export type Sailing = Schemas['Sailing'];
 export type SailingDetails = Schemas['SailingDetails'];

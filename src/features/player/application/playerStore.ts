@@ -10,7 +10,7 @@ import {
   writePlayerData,
 } from '../infrastructure/playerRepository';
 
-export type LoadStatus = 'loading' | 'ready' | 'readFailed' | DocumentError;
+type LoadStatus = 'loading' | 'ready' | 'readFailed' | DocumentError;
 
 /** Applies `update` at once, and resolves to whether the result reached storage. */
 export type UpdatePlayerData = (update: (data: PlayerData) => PlayerData) => Promise<boolean>;

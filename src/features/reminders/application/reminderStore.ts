@@ -12,7 +12,7 @@ import { reconcileNotifications, type ReminderServices } from './reconcileNotifi
 const MAX_DELIVERY_DELAY_MS = 3_600_000;
 const MAX_ATTEMPT_COUNT = 3;
 
-export interface ReminderInputs {
+interface ReminderInputs {
   data: PlayerData;
   catalog: StoredCatalog;
 }
