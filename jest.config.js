@@ -26,4 +26,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/test/exportSampleBundles.js',
   testTimeout: 60_000,
+  // Each file that launches the app adds hundreds of megabytes, and a large worker exits too slowly for Jest.
+  workerIdleMemoryLimit: '500MB',
 };

@@ -50,9 +50,7 @@ function listSourceProblems(sourceMapPath: string): string[] {
 // Two exports, because a source map takes the debug information out of the bytecode and shrinks it.
 const problems = [
   ...exportBundles('dist/bytecode', '.hbc', []).flatMap(listSizeProblems),
-  ...exportBundles('dist/sources', '.map', ['--source-maps', '--no-bytecode']).flatMap(
-    listSourceProblems,
-  ),
+  ...exportBundles('dist/sources', '.map', ['--source-maps']).flatMap(listSourceProblems),
 ];
 problems.forEach((problem) => console.error(problem));
 process.exitCode = problems.length > 0 ? 1 : 0;
