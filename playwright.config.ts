@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 
 import {
   API_ORIGIN,
@@ -9,13 +8,7 @@ import {
   DATABASE_URL,
   DEMO_DATE,
 } from './e2e/support/environment';
-
-function findChromium(): string {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim()
-  );
-}
+import { findChromium } from './scripts/findChromium';
 
 export const appWebServer = {
   command: `expo export --platform web --output-dir dist dev && serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT} dev/dist`,

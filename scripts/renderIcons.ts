@@ -9,6 +9,7 @@ import {
   SHIP_WINDOWS_PATH,
 } from '../src/components/art/shipPaths';
 import { heroColors } from '../src/theme/colors';
+import { findChromium } from './findChromium';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets');
 
@@ -76,7 +77,7 @@ const IMAGES = [
 
 async function renderImages(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: findChromium(),
   });
   try {
     for (const { name, size, margin, content, isOpaque } of IMAGES) {

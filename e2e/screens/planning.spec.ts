@@ -12,6 +12,7 @@ import {
   openTab,
   press,
   stallApi,
+  scrollToText,
 } from '../support/fixtures';
 import { serveBundle, serveJson } from '../support/sailingActions';
 
@@ -32,10 +33,6 @@ async function openComparison(page, options = {}) {
   await openCruise(page, options);
   await press(page, /^What Tier \w+ changes/);
   await getVisibleText(page, 'Real cost').waitFor();
-}
-
-async function scrollToText(page, text) {
-  await getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
 }
 
 function defineGoalState(name, options, expectedText) {

@@ -1,18 +1,11 @@
 import { buildCertificate, buildPlayerData } from '../../test/builders/playerBuilders';
 import { defineScreenState } from '../support/defineScreenState';
 import { DEMO_DATE } from '../support/environment';
-import { getVisibleText, openApp, openAppWithData, openTab, press } from '../support/fixtures';
+import { openApp, openAppWithData, openTab, press, scrollToText } from '../support/fixtures';
 
 async function openAppWithNotifications(page, notifications) {
   const parameters = { scenario: 'onboard', now: `${DEMO_DATE}T20:00`, menu: 'off', notifications };
   await page.goto(`/?${new URLSearchParams(parameters)}`);
-}
-
-async function scrollToText(page, text, block = 'center') {
-  await getVisibleText(page, text).evaluate(
-    (element, position) => element.scrollIntoView({ block: position }),
-    block,
-  );
 }
 
 defineScreenState('reminders-permission-prompt', async (page) => {
@@ -31,19 +24,19 @@ defineScreenState('reminders-settings-not-asked', async (page) => {
   await openAppWithNotifications(page, 'undetermined');
   await press(page, 'Not now');
   await openTab(page, 'Settings');
-  await scrollToText(page, 'Reminders are off');
+  await scrollToText(page, 'Reminders are off', 'center');
 });
 
 defineScreenState('reminders-settings-denied', async (page) => {
   await openAppWithNotifications(page, 'denied');
   await openTab(page, 'Settings');
-  await scrollToText(page, 'Reminders are off');
+  await scrollToText(page, 'Reminders are off', 'center');
 });
 
 defineScreenState('reminders-settings-failed', async (page) => {
   await openAppWithNotifications(page, 'failing');
   await openTab(page, 'Settings');
-  await scrollToText(page, 'Reminders aren’t up to date');
+  await scrollToText(page, 'Reminders aren’t up to date', 'center');
 });
 
 defineScreenState('reminders-scheduled-list', async (page) => {
@@ -56,7 +49,7 @@ defineScreenState('reminders-scheduled-list', async (page) => {
 defineScreenState('reminders-certificate-denied', async (page) => {
   await openAppWithNotifications(page, 'denied');
   await press(page, /2612A07/);
-  await scrollToText(page, 'Reminders are off');
+  await scrollToText(page, 'Reminders are off', 'center');
 });
 
 defineScreenState('reminders-certificate-switched-off', async (page) => {
@@ -65,5 +58,5 @@ defineScreenState('reminders-certificate-switched-off', async (page) => {
     buildPlayerData({ certificates: [buildCertificate()], settings: { reminderKinds: [] } }),
   );
   await press(page, /2701C06/);
-  await scrollToText(page, 'Deadline reminders are off');
+  await scrollToText(page, 'Deadline reminders are off', 'center');
 });

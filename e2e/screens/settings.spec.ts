@@ -8,15 +8,18 @@ import {
 } from '../../test/builders/playerBuilders';
 import { pickBackupFile } from '../support/backupFiles';
 import { defineScreenState } from '../support/defineScreenState';
-import { getVisibleText, openApp, openAppWithData, openTab, press } from '../support/fixtures';
+import {
+  getVisibleText,
+  openApp,
+  openAppWithData,
+  openTab,
+  press,
+  scrollToText,
+} from '../support/fixtures';
 
 async function openSettings(page, scenario = 'onboard') {
   await openApp(page, scenario);
   await openTab(page, 'Settings');
-}
-
-async function scrollToText(page, text) {
-  await getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
 }
 
 async function openReservationsSheet(page) {

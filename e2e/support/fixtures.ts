@@ -78,3 +78,10 @@ export async function blockApi(page) {
 export async function stallApi(page) {
   await page.route(`${API_ORIGIN}/**`, () => {});
 }
+
+export async function scrollToText(page, text, block = 'start') {
+  await getVisibleText(page, text).evaluate(
+    (element, position) => element.scrollIntoView({ block: position }),
+    block,
+  );
+}

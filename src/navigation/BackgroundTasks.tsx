@@ -1,5 +1,7 @@
 import { useBundlePrefetch } from '../features/offers/application/useBundlePrefetch';
-import { useReminderTasks } from './useReminderTasks';
+import { useReminderReconciliation } from '../features/reminders/application/useReminderReconciliation';
+import { useNotificationPermissionPrompt } from './useNotificationPermissionPrompt';
+import { useReminderTaps } from './useReminderTaps';
 import { useScreenViewReporting } from './useScreenViewReporting';
 import { useSharedLinks } from './useSharedLinks';
 
@@ -7,7 +9,9 @@ import { useSharedLinks } from './useSharedLinks';
 export function BackgroundTasks(): null {
   useBundlePrefetch();
   useSharedLinks();
-  useReminderTasks();
+  useReminderReconciliation();
+  useReminderTaps();
+  useNotificationPermissionPrompt();
   useScreenViewReporting();
   return null;
 }

@@ -7,16 +7,8 @@ import { listNightDates } from '../features/cruises/domain/cruiseDates';
 import { usePlayerStore } from '../features/player/application/PlayerProvider';
 import type { PlayerData } from '../features/player/domain/playerData';
 import { reminderTargetSchema, type ReminderTarget } from '../features/reminders/domain/reminder';
-import { navigationRef, type StackParamList, type TabParamList } from './routes';
-
-function openScreen<RouteName extends keyof StackParamList>(
-  routeName: RouteName,
-  params: StackParamList[RouteName],
-): void {
-  // On iOS, a screen that is pushed over the Log Night modal would itself become a modal.
-  const isModalOpen = navigationRef.getCurrentRoute()?.name === 'LogNight';
-  navigationRef.dispatch(StackActions[isModalOpen ? 'replace' : 'push'](routeName, params));
-}
+import { openScreen } from './openScreen';
+import { navigationRef, type TabParamList } from './routes';
 
 function openTab(screen: keyof TabParamList): void {
   navigationRef.dispatch(StackActions.popTo('Tabs', { screen }));

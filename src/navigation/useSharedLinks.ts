@@ -1,9 +1,9 @@
-import { StackActions } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 
 import { usePlayerStore } from '../features/player/application/PlayerProvider';
 import { parseShareLink } from '../features/sailings/domain/shareLink';
+import { openScreen } from './openScreen';
 import { navigationRef } from './routes';
 
 // A player store lasts one launch, while this hook mounts again after each crash recovery.
@@ -11,14 +11,8 @@ const storesWithInitialUrlRead = new WeakSet<object>();
 
 function openLink(url: string | null): void {
   const sailingId = url ? parseShareLink(url) : null;
-  if (sailingId === null || !navigationRef.isReady()) {
-    return;
-  }
-  // On iOS, a screen that is pushed over the Log Night modal would itself become a modal.
-  if (navigationRef.getCurrentRoute()?.name === 'LogNight') {
-    navigationRef.dispatch(StackActions.replace('SharedSailing', { sailingId }));
-  } else {
-    navigationRef.navigate('SharedSailing', { sailingId });
+  if (sailingId !== null && navigationRef.isReady()) {
+    openScreen('SharedSailing', { sailingId }, 'navigate');
   }
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Resource } from '../../features/offers/domain/resourceState';
 import { EmptyState } from '../feedback/EmptyState';
 import { SkeletonList } from '../feedback/Skeleton';
-import { Button } from '../inputs/Button';
+import { RetryButton } from './RetryButton';
 
 const ERROR_CONTENT = {
   unreachable: {
@@ -35,12 +35,7 @@ export function ResourceFallback({
   }
   return (
     <EmptyState {...ERROR_CONTENT[resource.error]}>
-      <Button
-        label="Retry"
-        icon="refresh"
-        isLoading={resource.isRequestPending}
-        onPress={resource.retry}
-      />
+      <RetryButton resource={resource} />
     </EmptyState>
   );
 }

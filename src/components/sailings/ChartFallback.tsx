@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import type { ChartBundle } from '../../features/sailings/application/useChartBundle';
 import { EmptyState } from '../feedback/EmptyState';
 import { SkeletonList } from '../feedback/Skeleton';
-import { Button } from '../inputs/Button';
 import { ResourceFallback } from '../offers/ResourceFallback';
+import { RetryButton } from '../offers/RetryButton';
 
 interface ChartFallbackProps {
   chartBundle: ChartBundle;
@@ -22,12 +22,7 @@ export function ChartFallback({ chartBundle, tileSize }: ChartFallbackProps): Re
         title="No chart is published yet"
         message="Sailings and their cabins appear here with the first chart."
       >
-        <Button
-          label="Check again"
-          icon="refresh"
-          isLoading={bundle.isRequestPending}
-          onPress={bundle.retry}
-        />
+        <RetryButton resource={bundle} label="Check again" />
       </EmptyState>
     );
   }

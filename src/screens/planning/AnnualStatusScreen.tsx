@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Button } from '../../components/inputs/Button';
 import { Chip } from '../../components/inputs/Chip';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/navigation/StackHeader';
+import { RetryButton } from '../../components/offers/RetryButton';
 import { PlanningSkeleton } from '../../components/planning/PlanningSkeleton';
 import { StatusHero } from '../../components/planning/StatusHero';
 import { StatusLevelSection } from '../../components/planning/StatusLevelSection';
@@ -28,12 +28,7 @@ export function AnnualStatusScreen({ route }: StackScreenProps<'AnnualStatus'>):
       title="Connect to see your status"
       message="The status levels aren’t on this phone yet. Once loaded, they work without a connection."
     >
-      <Button
-        label="Retry"
-        icon="refresh"
-        isLoading={program.isRequestPending}
-        onPress={program.retry}
-      />
+      <RetryButton resource={program} />
     </EmptyState>
   ) : (
     <PlanningSkeleton />

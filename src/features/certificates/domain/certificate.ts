@@ -42,3 +42,13 @@ export function getCertificateStatus(
   }
   return today > bookBy ? 'expired' : 'active';
 }
+
+/** Keeps the order of `certificates`. */
+export function filterActiveCertificates(
+  certificates: Certificate[],
+  today: CalendarDate,
+): Certificate[] {
+  return certificates.filter(
+    (certificate) => getCertificateStatus(certificate, today) === 'active',
+  );
+}

@@ -1,6 +1,6 @@
 import type { OfferChartSummary, Program } from '../../../core/api/types';
 import { toCalendarMonth, type CalendarDate } from '../../../core/dates/calendarDate';
-import { getCertificateStatus } from '../../certificates/domain/certificate';
+import { filterActiveCertificates } from '../../certificates/domain/certificate';
 import { selectCruiseChart } from '../../cruises/domain/chartSelection';
 import { getArrivalDate, getCruiseStatus } from '../../cruises/domain/cruiseDates';
 import type { PlayerData } from '../../player/domain/playerData';
@@ -17,9 +17,9 @@ export function listRequiredBundleCodes(
   const cruiseChartCodes = openCruises.flatMap(
     (cruise) => selectCruiseChart(cruise, charts, program, today)?.chart.code ?? [],
   );
-  const certificateBundleCodes = certificates
-    .filter((certificate) => getCertificateStatus(certificate, today) === 'active')
-    .map((certificate) => getBundleCode(certificate.offerCode, charts));
+  const certificateBundleCodes = filterActiveCertificates(certificates, today).map((certificate) =>
+    getBundleCode(certificate.offerCode, charts),
+  );
   const monthChartCodes = charts
     .filter(({ month }) =>
       openCruises.some(

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { useToday } from '../../../core/dates/CurrentTimeProvider';
-import { getCertificateStatus, type Certificate } from '../../certificates/domain/certificate';
+import { filterActiveCertificates, type Certificate } from '../../certificates/domain/certificate';
 import { useChartList, useStoredBundles } from '../../offers/application/useCatalogResources';
 import type { Bundle } from '../../offers/domain/bundle';
 import { getBundleCode } from '../../offers/domain/offerCode';
@@ -9,13 +9,7 @@ import { usePlayerData } from '../../player/application/PlayerProvider';
 
 export function useActiveCertificates(): Certificate[] {
   const today = useToday();
-  return usePlayerData(
-    useShallow((data) =>
-      data.certificates.filter(
-        (certificate) => getCertificateStatus(certificate, today) === 'active',
-      ),
-    ),
-  );
+  return usePlayerData(useShallow((data) => filterActiveCertificates(data.certificates, today)));
 }
 
 /** Sends no bundle request, because the app prefetches the bundle of each active certificate. */

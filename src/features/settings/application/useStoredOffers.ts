@@ -1,5 +1,5 @@
 import { useToday } from '../../../core/dates/CurrentTimeProvider';
-import { getCertificateStatus } from '../../certificates/domain/certificate';
+import { filterActiveCertificates } from '../../certificates/domain/certificate';
 import { useChartList, useProgram } from '../../offers/application/useCatalogResources';
 import { useStoredFiles } from '../../offers/application/useStoredFiles';
 import { listRequiredBundleCodes } from '../../offers/domain/requiredBundles';
@@ -22,9 +22,9 @@ export function useStoredOffers(): StoredOffer[] | null {
         charts && program
           ? listRequiredBundleCodes({ cruises, certificates }, charts, program, today)
           : [],
-      pdf: certificates
-        .filter((certificate) => getCertificateStatus(certificate, today) === 'active')
-        .map((certificate) => certificate.offerCode),
+      pdf: filterActiveCertificates(certificates, today).map(
+        (certificate) => certificate.offerCode,
+      ),
     })
   );
 }
