@@ -191,6 +191,14 @@ describe('with a stored copy', () => {
       expect(server.requests).toHaveLength(requestCount);
     });
 
+    test('revalidates again once a kept request completes', async () => {
+      catalog.requestRevalidation();
+      server.releaseResponses();
+      await completion;
+      await new Promise(setImmediate);
+      expect(catalog.store.getState().revalidationCount).toBe(2);
+    });
+
     test('sends a new request on retry', async () => {
       server.fault = null;
       await catalog.retryResource(resource);

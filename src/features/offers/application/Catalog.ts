@@ -118,16 +118,24 @@ export class Catalog {
 
   /** Makes every mounted resource hook revalidate. A request that is already overdue is replaced. */
   readonly requestRevalidation = (): void => {
-    const { resourcesByFileName, revalidationCount } = this.store.getState();
+    const { resourcesByFileName } = this.store.getState();
     this.requests
       .listKeys()
       .filter((fileName) => !resourcesByFileName[fileName]?.isRequestPending)
       .forEach((fileName) => this.requests.abortRequest(fileName));
-    this.store.setState({ revalidationCount: revalidationCount + 1 });
+    // A request that is kept may have been answered before this call, so another round follows it.
+    if (this.requests.listKeys().length > 0) {
+      void this.requests.waitForPendingRequests().then(() => this.incrementRevalidationCount());
+    }
+    this.incrementRevalidationCount();
   };
 
   abortAllRequests(): void {
     this.requests.listKeys().forEach((fileName) => this.requests.abortRequest(fileName));
+  }
+
+  private incrementRevalidationCount(): void {
+    this.store.setState((state) => ({ revalidationCount: state.revalidationCount + 1 }));
   }
 
   private async readFile(resource: CatalogResource<unknown>): Promise<void> {

@@ -29,6 +29,11 @@ export class RequestRegistry {
     this.requests.delete(key);
   }
 
+  /** Waits for the requests that are pending now, not for later ones. */
+  async waitForPendingRequests(): Promise<void> {
+    await Promise.all([...this.requests.values()].map((request) => request.completion));
+  }
+
   listKeys(): string[] {
     return [...this.requests.keys()];
   }
